@@ -1,0 +1,3 @@
+export * from './readings';
+export * from './route';
+export * from './sensors';

@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+import { Id, JsonObject, Sensor, SensorName, SettingsChange } from '../model';
+import { route } from './route';
+
+const Label = v.pipe(v.string(), v.maxLength(100));
+
+export const listSensors = route({
+  method: 'GET',
+  path: '/sensors',
+  summary: "List the household's sensors",
+  reply: v.object({ sensors: v.array(Sensor) }),
+});
+
+export const addSensor = route({
+  method: 'POST',
+  path: '/sensors',
+  summary: 'Add a sensor, or reattach one that the household already has',
+  body: v.object({
+    ...SettingsChange.entries,
+    hardwareId: Id,
+    type: Id,
+    name: SensorName,
+    protocol: v.nullish(Id),
+    model: v.nullish(Label),
+    firmware: v.nullish(Label),
+    pairing: v.optional(JsonObject),
+    batteryPct: v.nullish(v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(100))),
+  }),
+  reply: Sensor,
+});
+
+export const removeSensor = route({
+  method: 'DELETE',
+  path: '/sensors/:id',
+  summary: 'Remove a sensor and its history',
+  status: 204,
+  params: v.object({ id: Id }),
+});

@@ -1,0 +1,27 @@
+import * as v from 'valibot';
+
+export const Id = v.pipe(v.string(), v.nonEmpty('An id is needed.'), v.maxLength(128));
+
+/** ISO 8601 with an offset. */
+export const IsoTime = v.pipe(
+  v.string(),
+  v.isoTimestamp('Give the time in ISO 8601 with its offset, such as 2027-01-06T08:00:00Z.'),
+);
+
+export const TimeOfDay = v.pipe(v.string(), v.isoTime('Give the time as HH:MM, such as 08:00.'));
+
+function isKnownTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const TimeZone = v.pipe(
+  v.string(),
+  v.check(isKnownTimeZone, 'Unknown time zone. Use a name such as Europe/Helsinki.'),
+);
+
+export const JsonObject = v.record(v.string(), v.unknown());
+export type JsonObject = v.InferOutput<typeof JsonObject>;

@@ -1,0 +1,5 @@
+export * from './fields';
+export * from './limits';
+export * from './reading';
+export * from './sensor';
+export * from './settings';

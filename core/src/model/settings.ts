@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+import { temperatureUnits } from '../units';
+import { Id, JsonObject, TimeOfDay } from './fields';
+import { limits } from './limits';
+
+const between = (min: number, max: number, message: string) =>
+  v.pipe(v.number(message), v.minValue(min, message), v.maxValue(max, message));
+
+export const Unit = v.picklist(temperatureUnits);
+
+export const SensorName = v.pipe(
+  v.string(),
+  v.trim(),
+  v.nonEmpty('Give the sensor a name.'),
+  v.check(
+    name => [...name].length <= limits.nameCharacters,
+    `A name has at most ${limits.nameCharacters} characters.`,
+  ),
+);
+
+const Threshold = v.nullable(between(-100, 200, 'A limit lies between −100 and 200 °C.'));
+
+export const AlertRule = v.object({
+  event: Id,
+  enabled: v.boolean(),
+  /** In °C. Null is no limit on that side. */
+  thresholdLow: Threshold,
+  thresholdHigh: Threshold,
+  /** The unit that the limits were set in, in which every phone compares them. */
+  thresholdUnit: Unit,
+  delayMin: between(0, 1440, 'The delay is 0 to 1440 minutes.'),
+  quietStart: v.nullable(TimeOfDay),
+  quietEnd: v.nullable(TimeOfDay),
+});
+export type AlertRule = v.InferOutput<typeof AlertRule>;
+
+export const SensorSettings = v.object({
+  name: SensorName,
+  /** Above the rules: off, records are kept and nothing is shown. */
+  notifications: v.boolean(),
+  soundAlerts: v.boolean(),
+  reportIntervalSec: v.pipe(
+    between(10, 3600, 'The interval is 10 to 3600 seconds.'),
+    v.integer('The interval is a whole number of seconds.'),
+  ),
+  calibrationOffset: between(-5, 5, 'The offset lies between −5 and 5 °C.'),
+  /** Null follows each phone's locale. */
+  unit: v.nullable(Unit),
+  mainDeviceId: v.nullable(Id),
+  preset: v.nullable(Id),
+  rules: v.array(AlertRule),
+  /** The type's own settings, which its definition validates. */
+  config: JsonObject,
+});
+export type SensorSettings = v.InferOutput<typeof SensorSettings>;
+
+/** Changed fields only. Rules merge by event, and config by key. */
+export const SettingsChange = v.partial(
+  v.object({
+    ...SensorSettings.entries,
+    rules: v.array(v.object({ ...v.partial(AlertRule).entries, event: Id })),
+  }),
+);
+export type SettingsChange = v.InferOutput<typeof SettingsChange>;
+
+/** A type's config as it stood from `at` on. Every change is kept, to judge old events by. */
+export interface ConfigVersion<Config = JsonObject> {
+  at: number;
+  userId: string | null;
+  config: Config;
+}

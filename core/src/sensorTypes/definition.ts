@@ -1,0 +1,25 @@
+import type { GenericSchema } from 'valibot';
+import type { JsonObject, ReadingKind, SettingsChange, Signal } from '../model';
+import type { Rule } from '../rules';
+
+export interface Preset {
+  id: string;
+  /** A Material Design Icons name. */
+  icon: string;
+  settings: SettingsChange;
+}
+
+/** All that the server and the app's shared screens know of a type of sensor. */
+export interface SensorType<Config = JsonObject> {
+  id: string;
+  /** A Material Design Icons name. */
+  icon: string;
+  /** The reading that each signal becomes. A device can play this type if it sends one of them. */
+  signals: Partial<Record<Signal, ReadingKind>>;
+  /** Validates `settings.config`. Parsing `{}` gives the defaults. */
+  config: GenericSchema<unknown, Config>;
+  /** Its own rules. Those that every type has, such as low battery, are added by the engine. */
+  rules: Rule<unknown, Config>[];
+  /** The first is the one that applies when setup is left untouched. */
+  presets: Preset[];
+}

@@ -1,0 +1,12 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A half-open span of epoch milliseconds. */
+export interface TimeRange {
+  from: number;
+  to: number;
+}
+
+export const toIso = (at: number): string => new Date(at).toISOString();

@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+const project = (name, include) => ({
+  test: { name, include, testTimeout: 60_000, hookTimeout: 60_000 },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('unit', ['{core,server}/test/**/*.test.ts', 'mobile/test/unit/**/*.test.ts']),
+      project('public', ['{core,server,mobile}/test/**/*.public.ts']),
+      project('native', ['mobile/test/native/**/*.test.ts']),
+    ],
+  },
+});
