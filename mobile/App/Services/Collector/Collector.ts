@@ -1,0 +1,63 @@
+import type { ReadingKind, Sample } from '@sensor-companion/core/model';
+import type { Emitter, Observable } from '../../Helpers/emitter';
+
+/** How this phone stands with a sensor. `Sensor.state` says the same for the whole household. */
+export type Contact =
+  /** Not heard since listening began, or a sensor that is quiet between events. */
+  | 'waiting'
+  | 'connected'
+  /** Its broadcasts arrive. */
+  | 'heard'
+  /** Contact was lost and the retry ladder is running. */
+  | 'retrying'
+  | 'outOfRange'
+  /** Another household phone holds the connection. */
+  | 'elsewhere'
+  /** The sensor no longer accepts this phone's bond or key. Only the user can mend that. */
+  | 'rejected'
+  /** This phone cannot listen, so nothing is known about the sensor. */
+  | 'cannotMonitor';
+
+/** `onPhone`: the sensor cannot take the setting. `pending`: it gets it when next connected. */
+export type Delivery = 'onSensor' | 'pending' | 'onPhone';
+
+export interface LinkStatus {
+  contact: Contact;
+  /** When contact was lost, for as long as it stays lost while this phone listens. */
+  lostAt: number | null;
+  heardAt: number | null;
+  /** Smoothed, in dBm. */
+  rssi: number | null;
+  /** The newest raw sample of each kind, before thinning. */
+  latest: Partial<Record<ReadingKind, Sample>>;
+  /** From 0 to 1 while the sensor's log is being read. */
+  backfill: number | null;
+  /** With `onPhone`, the phone thins the readings to the interval. */
+  interval: Delivery;
+  /** With `onPhone`, only the phone's own notifications follow the switch. */
+  sound: Delivery;
+  canRing: boolean;
+  /** Whether this phone still hears it once the app has left the screen. */
+  heardInBackground: boolean;
+}
+
+/** Times are corrected for the phone's clock error, as those of readings are. */
+export interface ContactChange {
+  sensorId: string;
+  at: number;
+  /**
+   * `lost` is the sensor's doing, and `at` is when it was last there. `unwatched` is this phone's
+   * doing (Bluetooth off, or handed to another phone) and says nothing about the sensor.
+   */
+  change: 'found' | 'lost' | 'unwatched';
+}
+
+export interface Collector {
+  /** By sensor id. An entry keeps its identity until it changes. */
+  statuses: Observable<Record<string, LinkStatus>>;
+  contactChanges: Pick<Emitter<ContactChange>, 'subscribe'>;
+  /** Rejects with a LinkError when the sensor cannot be reached. */
+  ring(sensorId: string, on: boolean): Promise<void>;
+  /** Call before removing a sensor. Never rejects. */
+  forget(sensorId: string): Promise<{ bondLeftInSettings: boolean }>;
+}
