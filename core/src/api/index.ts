@@ -1,3 +1,5 @@
+export * from './auth';
+export * from './household';
 export * from './readings';
 export * from './route';
 export * from './sensors';

@@ -1,4 +1,5 @@
 export * from './fields';
+export * from './household';
 export * from './limits';
 export * from './reading';
 export * from './sensor';

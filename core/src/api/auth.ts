@@ -1,0 +1,99 @@
+import * as v from 'valibot';
+import { Email, Id, Identity, JsonObject, PhoneDetails, SignInCode } from '../model';
+import { route } from './route';
+
+/** Every reply carries the server's time in this header, as epoch milliseconds. */
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+const Token = v.pipe(v.string(), v.trim(), v.nonEmpty('A token is needed.'), v.maxLength(512));
+
+export const Grant = v.object({
+  accessToken: v.string(),
+  refreshToken: v.string(),
+  identity: Identity,
+});
+export type Grant = v.InferOutput<typeof Grant>;
+
+export const requestEmailLink = route({
+  method: 'POST',
+  path: '/auth/email-link',
+  summary: 'Email a sign-in link and code',
+  open: true,
+  status: 202,
+  body: v.object({ email: Email }),
+});
+
+export const describeEmailLink = route({
+  method: 'POST',
+  path: '/auth/email-link/describe',
+  summary: 'Tell whom a link would sign in, without using it up',
+  open: true,
+  body: v.object({ token: Token }),
+  reply: v.object({ email: v.string(), invitedBy: v.nullable(v.string()) }),
+});
+
+export const verifyEmailLink = route({
+  method: 'POST',
+  path: '/auth/email-link/verify',
+  summary: 'Sign in with `token`, or with `email` and `code`. A first sign-in creates the account',
+  open: true,
+  body: v.object({
+    token: v.optional(Token),
+    email: v.optional(Email),
+    code: v.optional(SignInCode),
+    device: v.optional(PhoneDetails),
+  }),
+  reply: Grant,
+});
+
+export const refreshTokens = route({
+  method: 'POST',
+  path: '/auth/refresh',
+  summary: 'Exchange a refresh token for new tokens',
+  open: true,
+  body: v.object({ refreshToken: Token }),
+  reply: Grant,
+});
+
+export const getIdentity = route({
+  method: 'GET',
+  path: '/auth/identity',
+  summary: 'Tell who is signed in',
+  reply: Identity,
+});
+
+/** WebAuthn options in their JSON form, and the id to send back with the authenticator's answer. */
+const Ceremony = v.object({ ceremonyId: Id, options: JsonObject });
+const CeremonyAnswer = { ceremonyId: Id, response: JsonObject };
+
+export const startPasskeyRegistration = route({
+  method: 'POST',
+  path: '/auth/passkey/register/options',
+  summary: 'Begin to create a passkey',
+  reply: Ceremony,
+});
+
+export const registerPasskey = route({
+  method: 'POST',
+  path: '/auth/passkey/register',
+  summary: 'Keep a newly created passkey',
+  status: 204,
+  body: v.object(CeremonyAnswer),
+});
+
+export const startPasskeySignIn = route({
+  method: 'POST',
+  path: '/auth/passkey/assert/options',
+  summary: 'Begin to sign in with a passkey',
+  open: true,
+  reply: Ceremony,
+});
+
+export const signInWithPasskey = route({
+  method: 'POST',
+  path: '/auth/passkey/assert',
+  summary: 'Sign in with a passkey',
+  open: true,
+  body: v.object({ ...CeremonyAnswer, device: v.optional(PhoneDetails) }),
+  reply: Grant,
+});
