@@ -1,1 +1,4 @@
+export * from './engine';
+export * from './lowBattery';
 export * from './rule';
+export * from './silence';

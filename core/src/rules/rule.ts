@@ -1,8 +1,16 @@
-import type { AlertRule, ConfigVersion, JsonObject, Sample, SensorSettings } from '../model';
+import type {
+  AlertRule,
+  ConfigVersion,
+  JsonObject,
+  ReadingKind,
+  Sample,
+  SensorSettings,
+} from '../model';
 
 export interface Alert {
   /** Names one excursion, dose or movement. Phone and server derive the same, so it shows once. */
   episode: string;
+  /** When it happened, which for a late upload is long before it is raised. */
   at: number;
   /** A key of the rule's `messages`. */
   message: string;
@@ -10,30 +18,45 @@ export interface Alert {
   values?: Record<string, number | string>;
 }
 
+export type NewestReadings = Partial<Record<ReadingKind, Pick<Sample, 'at' | 'value'>>>;
+
 export interface RuleContext<Config = JsonObject> {
   now: number;
   settings: SensorSettings;
-  /** This event's switch, limits and delay. */
+  /** This event's switch, limits and delay. A rule runs while it is off; its alerts are dropped. */
   rule: AlertRule;
   config: Config;
   /** Oldest first; the last one is `config`. */
   configHistory: readonly ConfigVersion<Config>[];
+  /** The newest reading of each kind before the one being judged. */
+  newest: NewestReadings;
+  /** Since when a listening phone has not heard the sensor. Null where that cannot be judged. */
+  unheardSince: number | null;
 }
 
-export interface RuleOutcome<State> {
-  state: State;
-  alerts?: Alert[];
-}
+/** Undefined says that nothing changed, which is the usual and the cheap case. */
+export type RuleOutcome<State> = { state: State; alerts?: Alert[] } | undefined;
 
 /** A pure state machine, run alike by the server and by each phone. Its state is plain JSON. */
 export interface Rule<State = unknown, Config = JsonObject> {
   event: string;
+  /** The kinds of reading that it is given. */
+  kinds?: readonly ReadingKind[];
+  /** A rule is on, with no limits, delay or quiet hours, unless this says otherwise. */
   defaults?: Partial<Omit<AlertRule, 'event'>>;
-  /** i18next templates, such as `{{value, temperature}} at {{at, time}}`. */
+  /** Its alerts sound through quiet hours, as an alarm must. */
+  ignoresQuietHours?: true;
+  /**
+   * i18next templates over the alert's values and `at`, with the formats `temperature`, `time`,
+   * `dateTime` and `duration`. Where there is a `<key>_late`, it words an alert raised late.
+   */
   messages: Record<string, string>;
   /** The state of a sensor that was just added. */
   start(context: RuleContext<Config>): State;
+  /** Called in time order, once for each reading, after every deadline that came before it. */
   onReading?(state: State, reading: Sample, context: RuleContext<Config>): RuleOutcome<State>;
+  /** A reading no newer than the newest of its kind: from a log, another phone, or a repeat. */
+  onLateReading?(state: State, reading: Sample, context: RuleContext<Config>): RuleOutcome<State>;
   onSettings?(
     state: State,
     previous: SensorSettings,
@@ -41,5 +64,6 @@ export interface Rule<State = unknown, Config = JsonObject> {
   ): RuleOutcome<State>;
   /** When `onDeadline` is next due, if ever. */
   deadline?(state: State, context: RuleContext<Config>): number | null;
+  /** Must return a state whose deadline is later, or null. */
   onDeadline?(state: State, at: number, context: RuleContext<Config>): RuleOutcome<State>;
 }

@@ -1,12 +1,20 @@
 import type { GenericSchema } from 'valibot';
 import type { JsonObject, ReadingKind, SettingsChange, Signal } from '../model';
 import type { Rule } from '../rules';
+import type { TemperatureUnit } from '../units';
+
+/** Of the phone that picks the preset. */
+export interface PresetLocale {
+  unit: TemperatureUnit;
+  timeZone: string;
+}
 
 export interface Preset {
   id: string;
   /** A Material Design Icons name. */
   icon: string;
-  settings: SettingsChange;
+  /** Sets every field that a sibling preset sets, so that choosing one undoes the other. */
+  settings(locale: PresetLocale): SettingsChange;
 }
 
 /** All that the server and the app's shared screens know of a type of sensor. */

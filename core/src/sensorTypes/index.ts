@@ -1,2 +1,4 @@
 export * from './definition';
+export * from './evaluate';
 export * from './registry';
+export * from './settings';

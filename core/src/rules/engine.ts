@@ -1,0 +1,167 @@
+import type { AlertRule, ConfigVersion, ReadingKind, Sample, SensorSettings } from '../model';
+import { MINUTE } from '../time';
+import type { Alert, NewestReadings, Rule, RuleContext, RuleOutcome } from './rule';
+
+/** An alert raised longer than this after the fact is a dated notice, not news. */
+const LATE_AFTER_MS = 5 * MINUTE;
+
+/** All that the rules remember of one sensor. Plain JSON; `{}` is a sensor just added. */
+export type RuleStates = {
+  newest?: NewestReadings;
+  byEvent?: Record<string, unknown>;
+};
+
+export interface RaisedAlert extends Alert {
+  event: string;
+  late: boolean;
+}
+
+export interface RuleInput {
+  now: number;
+  settings: SensorSettings;
+  states: RuleStates;
+  /** Without it, the config is taken to have always been what it is now. */
+  configHistory?: readonly ConfigVersion[];
+  unheardSince?: number | null;
+}
+
+/** What happened since the states were stored. With neither, only time has passed. */
+export interface RuleNews {
+  /** In time order. */
+  readings?: Iterable<Sample>;
+  /** The settings that `input.settings` replaces. */
+  previousSettings?: SensorSettings;
+}
+
+export interface RuleResult {
+  states: RuleStates;
+  alerts: RaisedAlert[];
+  /** Whether any rule's state changed. A reading that changes none may be thinned away. */
+  changed: boolean;
+  /** When to evaluate again if nothing else happens. */
+  deadline: number | null;
+}
+
+interface Machine {
+  rule: Rule;
+  context: RuleContext;
+  state: unknown;
+}
+
+export const defaultAlertRule = ({
+  event,
+  defaults,
+}: Pick<Rule, 'event' | 'defaults'>): AlertRule => ({
+  event,
+  enabled: true,
+  thresholdLow: null,
+  thresholdHigh: null,
+  thresholdUnit: 'celsius',
+  delayMin: 0,
+  quietStart: null,
+  quietEnd: null,
+  ...defaults,
+});
+
+export const alertRuleOf = (settings: Pick<SensorSettings, 'rules'>, rule: Rule): AlertRule =>
+  settings.rules.find(({ event }) => event === rule.event) ?? defaultAlertRule(rule);
+
+export const ruleStateOf = <State, Config>(states: RuleStates, rule: Rule<State, Config>) =>
+  states.byEvent?.[rule.event] as State | undefined;
+
+function startMachine(rule: Rule, input: RuleInput, newest: NewestReadings): Machine {
+  const { now, settings, states, configHistory, unheardSince = null } = input;
+  const { config } = settings;
+  const context = {
+    now,
+    settings,
+    rule: alertRuleOf(settings, rule),
+    config,
+    configHistory: configHistory?.length ? configHistory : [{ at: 0, userId: null, config }],
+    newest,
+    unheardSince,
+  };
+  const stored = ruleStateOf(states, rule);
+  return { rule, context, state: stored === undefined ? rule.start(context) : stored };
+}
+
+const deadlineOf = ({ rule, state, context }: Machine) =>
+  rule.deadline?.(state, context) ?? Infinity;
+
+/** Runs a sensor's rules over what is new, then over the deadlines up to `now`. Pure. */
+export function runRules(rules: readonly Rule[], input: RuleInput, news: RuleNews): RuleResult {
+  const newest = { ...input.states.newest };
+  const machines = rules.map(rule => startMachine(rule, input, newest));
+  const listeners: Partial<Record<ReadingKind, Machine[]>> = {};
+  for (const machine of machines) {
+    machine.rule.kinds?.forEach(kind => (listeners[kind] ??= []).push(machine));
+  }
+
+  const alerts: RaisedAlert[] = [];
+  let changed = false;
+  const earliestDeadline = () => Math.min(...machines.map(deadlineOf));
+  let deadline = earliestDeadline();
+
+  function accept(machine: Machine, outcome: RuleOutcome<unknown>) {
+    if (!outcome) {
+      return;
+    }
+    changed ||= outcome.state !== machine.state;
+    machine.state = outcome.state;
+    deadline = earliestDeadline();
+    if (machine.context.rule.enabled) {
+      for (const alert of outcome.alerts ?? []) {
+        const late = input.now - alert.at > LATE_AFTER_MS;
+        alerts.push({ ...alert, event: machine.rule.event, late });
+      }
+    }
+  }
+
+  function passTime(until: number) {
+    for (deadline = earliestDeadline(); deadline <= until; deadline = earliestDeadline()) {
+      const at = deadline;
+      for (const machine of machines.filter(each => deadlineOf(each) === at)) {
+        accept(machine, machine.rule.onDeadline?.(machine.state, at, machine.context));
+        if (deadlineOf(machine) <= at) {
+          throw new Error(`The ${machine.rule.event} rule did not move past its deadline.`);
+        }
+      }
+    }
+  }
+
+  const { previousSettings, readings = [] } = news;
+  if (previousSettings) {
+    for (const machine of machines) {
+      accept(machine, machine.rule.onSettings?.(machine.state, previousSettings, machine.context));
+    }
+  }
+
+  for (const reading of readings) {
+    // A reading at the very moment of a deadline is in time.
+    if (deadline < reading.at) {
+      passTime(Math.min(reading.at - 1, input.now));
+    }
+    const inOrder = reading.at > (newest[reading.kind]?.at ?? -Infinity);
+    for (const machine of listeners[reading.kind] ?? []) {
+      const { rule, state, context } = machine;
+      accept(
+        machine,
+        inOrder
+          ? rule.onReading?.(state, reading, context)
+          : rule.onLateReading?.(state, reading, context),
+      );
+    }
+    if (inOrder) {
+      newest[reading.kind] = { at: reading.at, value: reading.value };
+    }
+  }
+  passTime(input.now);
+
+  const byEvent = Object.fromEntries(machines.map(({ rule, state }) => [rule.event, state]));
+  return {
+    states: { newest, byEvent },
+    alerts,
+    changed,
+    deadline: deadline === Infinity ? null : deadline,
+  };
+}

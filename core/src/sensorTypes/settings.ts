@@ -1,0 +1,120 @@
+import * as v from 'valibot';
+import { AlertRule, SensorSettings } from '../model';
+import type { SettingsChange } from '../model';
+import { defaultAlertRule } from '../rules';
+import type { Preset, PresetLocale } from './definition';
+import { rulesOf } from './evaluate';
+import { sensorTypeOf } from './registry';
+
+export interface SettingsProblem {
+  /** A path such as `name`, `rules.temperature.thresholdLow` or `config.graceMin`. */
+  field: string;
+  message: string;
+}
+
+export type CheckedSettings =
+  | { settings: SensorSettings; problems?: undefined }
+  | { settings?: undefined; problems: [SettingsProblem, ...SettingsProblem[]] };
+
+export const defaultSettings = (typeId: string, name: string): SensorSettings => ({
+  name,
+  notifications: true,
+  soundAlerts: true,
+  reportIntervalSec: 60,
+  calibrationOffset: 0,
+  unit: null,
+  mainDeviceId: null,
+  preset: null,
+  rules: rulesOf(typeId).map(defaultAlertRule),
+  config: v.parse(sensorTypeOf(typeId).config, {}),
+});
+
+const withoutUndefined = <Fields extends object>(fields: Fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as {
+    [Key in keyof Fields]: Exclude<Fields[Key], undefined>;
+  };
+
+/** Rules merge by event and config by key. Nothing is checked, so a form can hold a bad draft. */
+export function mergeSettings<Current extends SensorSettings>(
+  current: Current,
+  { rules = [], config, ...fields }: SettingsChange,
+): Current {
+  const byEvent = new Map(current.rules.map(rule => [rule.event, rule]));
+  for (const rule of rules) {
+    const base = byEvent.get(rule.event) ?? defaultAlertRule(rule);
+    byEvent.set(rule.event, { ...base, ...withoutUndefined(rule) });
+  }
+  return {
+    ...current,
+    ...withoutUndefined(fields),
+    rules: [...byEvent.values()],
+    config: { ...current.config, ...config },
+  };
+}
+
+function settingsSchema(typeId: string) {
+  const events = rulesOf(typeId).map(({ event }) => event);
+  const Rule = v.pipe(
+    v.object({
+      ...AlertRule.entries,
+      event: v.picklist(events, `This sensor's events are ${events.join(', ')}.`),
+    }),
+    v.forward(
+      v.check(
+        ({ thresholdLow: low, thresholdHigh: high }) => low === null || high === null || low < high,
+        'The low limit must be below the high limit.',
+      ),
+      ['thresholdLow'],
+    ),
+    v.forward(
+      v.check(
+        ({ quietStart, quietEnd }) => (quietStart === null) === (quietEnd === null),
+        'Quiet hours need both a start and an end.',
+      ),
+      ['quietEnd'],
+    ),
+    v.forward(
+      v.check(
+        ({ quietStart, quietEnd }) => quietStart === null || quietStart !== quietEnd,
+        'Quiet hours cannot start and end at the same time.',
+      ),
+      ['quietEnd'],
+    ),
+  );
+  const { config } = sensorTypeOf(typeId);
+  return v.object({ ...SensorSettings.entries, rules: v.array(Rule), config });
+}
+
+/** The one check of a sensor's settings, for the form and the server alike. */
+export function applySettingsChange(
+  typeId: string,
+  current: SensorSettings,
+  change: SettingsChange,
+): CheckedSettings {
+  const merged = mergeSettings(current, change);
+  const result = v.safeParse(settingsSchema(typeId), merged);
+  if (result.success) {
+    return { settings: result.output };
+  }
+  const toProblem = (issue: v.BaseIssue<unknown>) => ({
+    field: (v.getDotPath(issue) ?? '').replace(
+      /^rules\.(\d+)/,
+      (_, index) => `rules.${merged.rules[Number(index)]?.event}`,
+    ),
+    message: issue.message,
+  });
+  const [first, ...others] = result.issues;
+  return { problems: [toProblem(first), ...others.map(toProblem)] };
+}
+
+/** What choosing a preset changes. */
+export const presetChange = (preset: Preset, locale: PresetLocale): SettingsChange => ({
+  ...preset.settings(locale),
+  preset: preset.id,
+});
+
+/** What a new sensor is saved with when its quick setup is left untouched. */
+export function initialSetup(typeId: string, locale: PresetLocale): SettingsChange {
+  const [first] = sensorTypeOf(typeId).presets;
+  return first ? presetChange(first, locale) : {};
+}
