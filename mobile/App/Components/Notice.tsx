@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { corner, space, themedStyles } from '../Theme';
+import { AppText } from './AppText';
+import { IconDisc } from './IconDisc';
+
+interface Props {
+  icon: string;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+/** Fills a screen that has nothing else to show, and says what to do next. */
+export function Notice({ icon, title, message, children }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <View style={styles.halo}>
+        <IconDisc icon={icon} diameter={72} fill="accent" tone="onAccent" />
+      </View>
+      <AppText role="heading" aria-level={2} variant="heading" centered>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText tone="muted" centered style={styles.message}>
+          {message}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  notice: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.m,
+    paddingVertical: space.xl,
+  },
+  halo: { padding: space.m, borderRadius: corner.round, backgroundColor: palette.accentWash },
+  message: { maxWidth: 420 },
+}));

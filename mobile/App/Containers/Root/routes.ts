@@ -1,0 +1,19 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type Routes = {
+  SignIn: undefined;
+  Home: undefined;
+  AddSensor: undefined;
+  Dashboard: { sensorId: string };
+  History: { sensorId: string };
+  SensorSettings: { sensorId: string };
+  Account: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,5 @@
+export * from './measures';
+export * from './palettes';
+export { useTextScale } from './textScale';
+export * from './themed';
+export * from './typeScale';
