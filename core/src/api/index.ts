@@ -3,3 +3,4 @@ export * from './household';
 export * from './readings';
 export * from './route';
 export * from './sensors';
+export * from './status';

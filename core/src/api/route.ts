@@ -12,6 +12,8 @@ export interface Route {
   open?: true;
   /** 200 unless given. */
   status?: number;
+  /** The largest body, where it is not `limits.bodyBytes`. */
+  bodyBytes?: number;
   params?: Schema;
   query?: Schema;
   body?: Schema;

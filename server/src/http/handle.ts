@@ -1,0 +1,56 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Route, RouteReply, RouteRequest } from '@sensor-companion/core/api';
+import { parseOrRefuse } from './errors';
+
+export interface Caller {
+  accountId: string;
+  userId: string;
+  deviceId: string;
+  role: 'owner' | 'member';
+}
+
+/** Names who is calling, or throws a Refusal. It runs before the body is read. */
+export type Authenticate = (request: FastifyRequest) => Promise<Caller>;
+
+type Call<R extends Route> = RouteRequest<R> & {
+  request: FastifyRequest;
+  reply: FastifyReply;
+} & (R extends { open: true } ? unknown : { caller: Caller });
+
+/** A route that declares no reply may still return a page or a stream. */
+type Answer<R extends Route> = R extends { reply: unknown } ? RouteReply<R> : unknown;
+
+export type Handle = <R extends Route>(
+  route: R,
+  handler: (call: Call<R>) => Answer<R> | Promise<Answer<R>>,
+) => void;
+
+export function createRouter(app: FastifyInstance, authenticate: Authenticate) {
+  const routes: Route[] = [];
+  app.decorateRequest('caller', null);
+  const identify = async (request: FastifyRequest) =>
+    request.setDecorator('caller', await authenticate(request));
+
+  const handle: Handle = (route, handler) => {
+    routes.push(route);
+    app.route({
+      method: route.method,
+      url: route.path,
+      bodyLimit: route.bodyBytes,
+      onRequest: route.open ? [] : [identify],
+      async handler(request, reply) {
+        const call = {
+          request,
+          reply: reply.code(route.status ?? 200).header('cache-control', 'no-store'),
+          caller: request.getDecorator('caller'),
+          params: route.params && parseOrRefuse(route.params, request.params),
+          query: route.query && parseOrRefuse(route.query, request.query),
+          body: route.body && parseOrRefuse(route.body, request.body),
+        };
+        const answer = await handler(call as unknown as Call<typeof route>);
+        return reply.sent ? reply : reply.send(answer);
+      },
+    });
+  };
+  return { handle, routes };
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import type { addSensor, RouteRequest } from '@sensor-companion/core/api';
+import { limits } from '@sensor-companion/core/model';
+import { applySettingsChange, defaultSettings } from '@sensor-companion/core/sensorTypes';
+import type { Server } from '../feature';
+import { invalid, overLimit } from '../http/errors';
+import type { Caller } from '../http/handle';
+import { insertSensor, lockSensor, saveSensor, type StoredSensor } from './store';
+
+type NewSensor = RouteRequest<typeof addSensor>['body'];
+
+/** A sensor that the household already has keeps its type, settings and history. */
+export function attachSensor(
+  { database, hooks, clock }: Pick<Server, 'database' | 'hooks' | 'clock'>,
+  caller: Caller,
+  { hardwareId, type, protocol, model, firmware, pairing, batteryPct, ...change }: NewSensor,
+): Promise<StoredSensor> {
+  const { accountId } = caller;
+  const checked = applySettingsChange(type, defaultSettings(type, change.name), {
+    mainDeviceId: caller.deviceId,
+    ...change,
+  });
+  if (checked.problems) {
+    throw invalid(checked.problems[0].message, checked.problems[0].field);
+  }
+  const hardware = (known?: StoredSensor) => ({
+    protocol: protocol ?? known?.protocol ?? null,
+    model: model ?? known?.model ?? null,
+    firmware: firmware ?? known?.firmware ?? null,
+    pairing: pairing ?? known?.pairing ?? {},
+    batteryPct: batteryPct ?? known?.batteryPct ?? null,
+    lastSeenAt: clock.now(),
+    state: 'connected' as const,
+  });
+
+  return database.transaction(async tx => {
+    await tx.exclusive(accountId);
+    const owned = await tx.db
+      .selectFrom('sensors')
+      .select(['id', 'hardwareId'])
+      .where('accountId', '=', accountId)
+      .execute();
+    const knownId = owned.find(sensor => sensor.hardwareId === hardwareId)?.id;
+    if (knownId) {
+      const known = await lockSensor(tx, accountId, knownId);
+      await saveSensor(tx, Object.assign(known, hardware(known)));
+      return known;
+    }
+    if (owned.length >= limits.sensorsPerAccount) {
+      throw overLimit(`A household has at most ${limits.sensorsPerAccount} sensors.`);
+    }
+    const sensor = await insertSensor(tx, {
+      ...hardware(),
+      id: randomUUID(),
+      accountId,
+      hardwareId,
+      type,
+      createdAt: clock.now(),
+      settings: checked.settings,
+      latest: {},
+      ruleStates: {},
+      deadlineAt: null,
+      revision: 0,
+    });
+    await hooks.sensorAdded.run(tx, { sensor, caller });
+    await saveSensor(tx, sensor);
+    return sensor;
+  });
+}

@@ -1,0 +1,33 @@
+import { addSensor, listSensors, removeSensor } from '@sensor-companion/core/api';
+import type { Feature } from '../feature';
+import { attachSensor } from './attach';
+import { deleteSensor, findSensors, lockSensor, lockSensors, toWireSensor } from './store';
+import { createSensorTables } from './tables';
+
+export const sensorsFeature: Feature = {
+  migrations: { '020-sensors': createSensorTables },
+  register(server) {
+    const { handle, database, hooks } = server;
+
+    handle(listSensors, async ({ caller }) => ({
+      sensors: (await findSensors(database.db, caller.accountId)).map(toWireSensor),
+    }));
+
+    handle(addSensor, async ({ caller, body }) =>
+      toWireSensor(await attachSensor(server, caller, body)),
+    );
+
+    handle(removeSensor, ({ caller, params }) =>
+      database.transaction(async tx =>
+        deleteSensor(tx, await lockSensor(tx, caller.accountId, params.id)),
+      ),
+    );
+
+    hooks.accountRemoved.add(async (tx, { accountId }) => {
+      await tx.exclusive(accountId);
+      for (const sensor of await lockSensors(tx, accountId)) {
+        await deleteSensor(tx, sensor);
+      }
+    });
+  },
+};

@@ -1,0 +1,100 @@
+import type { Selectable } from 'kysely';
+import type { JsonObject, Sensor, SensorSettings } from '@sensor-companion/core/model';
+import { toIso } from '@sensor-companion/core/time';
+import type { Queries, Tables, Transaction } from '../database/types';
+import { notFound } from '../http/errors';
+
+type Row = Selectable<Tables['sensors']>;
+
+export interface StoredSensor extends Omit<Row, 'pairing' | 'settings' | 'latest' | 'ruleStates'> {
+  pairing: JsonObject;
+  settings: SensorSettings;
+  latest: Sensor['latest'];
+  ruleStates: JsonObject;
+}
+
+const fromRow = (row: Row): StoredSensor => ({
+  ...row,
+  pairing: JSON.parse(row.pairing),
+  settings: JSON.parse(row.settings),
+  latest: JSON.parse(row.latest),
+  ruleStates: JSON.parse(row.ruleStates),
+});
+
+const toRow = (sensor: Omit<StoredSensor, 'key'>) => ({
+  ...sensor,
+  pairing: JSON.stringify(sensor.pairing),
+  settings: JSON.stringify(sensor.settings),
+  latest: JSON.stringify(sensor.latest),
+  ruleStates: JSON.stringify(sensor.ruleStates),
+});
+
+export const toWireSensor = (sensor: StoredSensor): Sensor => ({
+  id: sensor.id,
+  accountId: sensor.accountId,
+  hardwareId: sensor.hardwareId,
+  type: sensor.type,
+  protocol: sensor.protocol,
+  model: sensor.model,
+  firmware: sensor.firmware,
+  pairing: sensor.pairing,
+  batteryPct: sensor.batteryPct,
+  lastSeenAt: sensor.lastSeenAt === null ? null : toIso(sensor.lastSeenAt),
+  state: sensor.state,
+  createdAt: toIso(sensor.createdAt),
+  latest: sensor.latest,
+  ruleStates: sensor.ruleStates,
+  revision: sensor.revision,
+  ...sensor.settings,
+});
+
+// Always in key order, so that two transactions lock rows in the same order.
+const ofAccount = (db: Queries, accountId: string) =>
+  db.selectFrom('sensors').selectAll().where('accountId', '=', accountId).orderBy('key');
+
+function found(sensor: StoredSensor | undefined): StoredSensor {
+  if (!sensor) {
+    throw notFound('This household has no such sensor.');
+  }
+  return sensor;
+}
+
+/** All of the household's sensors, or those of `ids` that it has. */
+export async function findSensors(db: Queries, accountId: string, ids?: string[]) {
+  const query = ofAccount(db, accountId);
+  return (await (ids ? query.where('id', 'in', ids) : query).execute()).map(fromRow);
+}
+
+/** Refuses with 404 unless the household has it. */
+export const getSensor = async (db: Queries, accountId: string, id: string) =>
+  found((await findSensors(db, accountId, [id]))[0]);
+
+export async function lockSensors(tx: Transaction, accountId: string, ids?: string[]) {
+  const query = tx.locking(ofAccount(tx.db, accountId));
+  return (await (ids ? query.where('id', 'in', ids) : query).execute()).map(fromRow);
+}
+
+/** Refuses with 404 unless the household has it. Whoever changes a sensor starts here. */
+export const lockSensor = async (tx: Transaction, accountId: string, id: string) =>
+  found((await lockSensors(tx, accountId, [id]))[0]);
+
+export async function insertSensor(tx: Transaction, sensor: Omit<StoredSensor, 'key'>) {
+  const insert = tx.db.insertInto('sensors').values(toRow(sensor)).returningAll();
+  return fromRow(await insert.executeTakeFirstOrThrow());
+}
+
+/** Writes a locked sensor back, raises its revision and tells the household. */
+export async function saveSensor(tx: Transaction, sensor: StoredSensor) {
+  sensor.revision += 1;
+  const { key, ...fields } = sensor;
+  const { id, accountId, ...changeable } = toRow(fields);
+  await tx.db.updateTable('sensors').set(changeable).where('key', '=', key).execute();
+  tx.publish(accountId, { type: 'sensorChanged', sensorId: id });
+}
+
+/** Rows that reference the sensor go with it. Its readings are erased later, a few at a time. */
+export async function deleteSensor(tx: Transaction, { key, id, accountId }: StoredSensor) {
+  await tx.db.deleteFrom('sensors').where('key', '=', key).execute();
+  await tx.db.insertInto('removedSensors').values({ key }).execute();
+  tx.publish(accountId, { type: 'sensorRemoved', sensorId: id });
+}

@@ -1,0 +1,98 @@
+import helmet from '@fastify/helmet';
+import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
+import { limits } from '@sensor-companion/core/model';
+import { systemClock, type Clock } from '@sensor-companion/core/time';
+import { migrate } from './database/migrate';
+import { openDatabase } from './database/open';
+import { createHooks, type Feature, type Server } from './feature';
+import { features } from './features';
+import { notFound, sendError, unauthorized } from './http/errors';
+import { createRouter } from './http/handle';
+import type { Settings } from './settings';
+
+export interface ServerOptions {
+  settings: Settings;
+  clock?: Clock;
+  print?: (line: string) => void;
+  /** Registered after the standard ones. */
+  extraFeatures?: Feature[];
+}
+
+export interface RunningServer extends Server {
+  /** The address that it listens on. */
+  url: string;
+  /** Lets requests under way finish, then closes the database. */
+  close(): Promise<void>;
+}
+
+function createApp({ tls, trustProxy, logLevel }: Settings): FastifyInstance {
+  // Only the route's pattern is logged: an address may hold a token.
+  const req = (request: FastifyRequest) => ({
+    method: request.method,
+    url: request.routeOptions.url,
+  });
+  const app = Fastify({
+    https: tls ?? null,
+    trustProxy,
+    bodyLimit: limits.bodyBytes,
+    requestTimeout: 120_000,
+    frameworkErrors: sendError,
+    logger: { level: logLevel, stream: process.stderr, serializers: { req } },
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(async () => {
+    throw notFound('There is no such route.');
+  });
+  app.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
+    const level = status < 400 ? 'debug' : 'info';
+    request.log[level]({ req: request, status, ms: Math.round(elapsedTime) }, 'Request');
+    done();
+  });
+  return app;
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { settings, clock = systemClock, print = console.log, extraFeatures = [] } = options;
+  const app = createApp(settings);
+  const database = await openDatabase(settings.database, app.log);
+  const stops: (() => void | Promise<void>)[] = [database.close];
+
+  const server: RunningServer = {
+    ...createRouter(app, request => server.authenticate(request)),
+    app,
+    database,
+    clock,
+    settings,
+    print,
+    url: '',
+    log: app.log,
+    hooks: createHooks(),
+    authenticate: () => Promise.reject(unauthorized()),
+    publicUrl: () => settings.publicUrl ?? server.url,
+    onClose: stop => void stops.unshift(stop),
+    async close() {
+      await app.close();
+      for (const stop of stops.splice(0)) {
+        await stop();
+      }
+    },
+  };
+
+  try {
+    const all = [...features, ...extraFeatures];
+    await migrate(database, Object.assign({}, ...all.map(feature => feature.migrations)));
+    await app.register(helmet, {
+      // A server on loopback speaks plain HTTP.
+      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    });
+    for (const feature of all) {
+      await feature.register(server);
+    }
+    server.url = await app.listen({ host: settings.host, port: settings.port });
+    return server;
+  } catch (error) {
+    await server.close();
+    throw error;
+  }
+}
