@@ -1,6 +1,7 @@
 import type { GenericSchema } from 'valibot';
 import type { JsonObject, ReadingKind, SettingsChange, Signal } from '../model';
 import type { Rule } from '../rules';
+import type { RecordKind } from './records';
 import type { TemperatureUnit } from '../units';
 
 /** Of the phone that picks the preset. */
@@ -30,4 +31,5 @@ export interface SensorType<Config = JsonObject> {
   rules: Rule<unknown, Config>[];
   /** The first is the one that applies when setup is left untouched. */
   presets: Preset[];
+  records?: RecordKind<Config>;
 }

@@ -1,11 +1,42 @@
 import * as v from 'valibot';
+import { pressValue, type PressPattern } from '../../model';
 import type { SensorType } from '../definition';
 
-export const buttonType: SensorType = {
+export const buttonActions = ['photo', 'playPause', 'nextTrack', 'automation', 'none'] as const;
+export type ButtonAction = (typeof buttonActions)[number];
+
+export const pressPatterns = Object.keys(pressValue) as PressPattern[];
+
+export const pressPatternOf = (value: number): PressPattern | undefined =>
+  pressPatterns.find(pattern => pressValue[pattern] === value);
+
+const Action = v.optional(
+  v.picklist(buttonActions, `An action is one of ${buttonActions.join(', ')}.`),
+  'none',
+);
+
+export const ButtonConfig = v.object({ single: Action, double: Action, long: Action });
+export type ButtonConfig = v.InferOutput<typeof ButtonConfig>;
+
+const preset = (id: string, icon: string, config: ButtonConfig) => ({
+  id,
+  icon,
+  settings: () => ({ config }),
+});
+
+export const buttonType: SensorType<ButtonConfig> = {
   id: 'button',
   icon: 'gesture-tap-button',
   signals: { press: 'press' },
-  config: v.object({}),
+  config: ButtonConfig,
   rules: [],
-  presets: [],
+  presets: [
+    preset('camera', 'camera-outline', { single: 'photo', double: 'none', long: 'none' }),
+    preset('music', 'music', { single: 'playPause', double: 'nextTrack', long: 'none' }),
+    preset('automation', 'lightning-bolt-outline', {
+      single: 'automation',
+      double: 'automation',
+      long: 'automation',
+    }),
+  ],
 };

@@ -1,11 +1,43 @@
-import * as v from 'valibot';
+import { contactLossRule } from '../contactLoss';
 import type { SensorType } from '../definition';
+import { armedSince, armRecords, MotionConfig } from './arming';
+import { movementRule } from './movementRule';
 
-export const motionType: SensorType = {
+export * from './arming';
+
+export const lostWhileArmedRule = contactLossRule<MotionConfig>({
+  event: 'lostContact',
+  messages: {
+    lost: 'Lost contact at {{lostAt, time}} while armed.',
+    lost_late: 'Lost contact on {{lostAt, dateTime}} while armed.',
+  },
+  mattersAt: (lostAt, { configHistory }) => armedSince(configHistory, lostAt) !== null,
+});
+
+/** No preset arms the guard: it is still in the hand of whoever set it up. */
+const preset = (id: string, icon: string, alertsOnLoss: boolean, soundAlerts: boolean) => ({
+  id,
+  icon,
+  settings: () => ({
+    soundAlerts,
+    rules: [
+      { event: movementRule.event, enabled: true },
+      { event: lostWhileArmedRule.event, enabled: alertsOnLoss },
+    ],
+  }),
+});
+
+export const motionType: SensorType<MotionConfig> = {
   id: 'motion',
   icon: 'shield-lock-outline',
   signals: { movement: 'motion', opening: 'motion' },
-  config: v.object({}),
-  rules: [],
-  presets: [],
+  config: MotionConfig,
+  rules: [movementRule, lostWhileArmedRule],
+  // A drawer or a door stays where it is, so walking away from one is no cause for alarm.
+  presets: [
+    preset('bag', 'bag-personal-outline', true, true),
+    preset('drawer', 'dresser-outline', false, false),
+    preset('door', 'door', false, true),
+  ],
+  records: armRecords,
 };

@@ -1,11 +1,26 @@
-import * as v from 'valibot';
 import type { SensorType } from '../definition';
+import { nightRecords } from './nights';
+import { wakeDays, WakeWindow } from './wakeWindow';
 
-export const sleepType: SensorType = {
+export * from './nights';
+export * from './wakeWindow';
+
+const preset = (id: string, icon: string, days: number) => ({
+  id,
+  icon,
+  settings: () => ({ config: { days } }),
+});
+
+export const sleepType: SensorType<WakeWindow> = {
   id: 'sleep',
   icon: 'bed-outline',
   signals: { sleepPhase: 'sleepPhase' },
-  config: v.object({}),
+  config: WakeWindow,
   rules: [],
-  presets: [],
+  presets: [
+    preset('weekdays', 'briefcase-outline', wakeDays.weekdays),
+    preset('everyDay', 'calendar-week', wakeDays.everyDay),
+    preset('noAlarm', 'alarm-off', wakeDays.none),
+  ],
+  records: nightRecords,
 };

@@ -1,0 +1,103 @@
+import * as v from 'valibot';
+import { presenceValue, type Sample } from '../model';
+import type { Alert, Rule, RuleContext, RuleOutcome } from '../rules';
+import { SECOND } from '../time';
+import { stateHoldsFor } from './stateSpans';
+
+/** A loss shorter than this is a radio hiccup. */
+export const CONTACT_GRACE = 30 * SECOND;
+
+export const Place = v.object({
+  latitude: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  longitude: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+  /** In metres. */
+  accuracy: v.optional(v.number()),
+});
+export type Place = v.InferOutput<typeof Place>;
+
+/** The `extra` of a presence reading. Each phone speaks for itself. */
+const Witness = v.object({
+  deviceId: v.fallback(v.string(), ''),
+  /** Repeats a state; no change was seen. */
+  steady: v.fallback(v.boolean(), false),
+  /** Where the phone was when it lost contact. */
+  place: v.fallback(v.optional(Place), undefined),
+});
+
+export const witnessOf = ({ extra = {} }: Pick<Sample, 'extra'>) => v.parse(Witness, extra);
+
+export const contactLossAlert = (lostAt: number): Alert => ({
+  episode: `lost:${lostAt}`,
+  at: lostAt + CONTACT_GRACE,
+  message: 'lost',
+  values: { lostAt },
+});
+
+export interface ContactState {
+  /** The last word of each phone, by device id. */
+  phones: Record<string, { at: number; hears: boolean; holdsMs: number }>;
+  /** A loss whose grace is still running. */
+  loss: { at: number; deviceId: string } | null;
+  lastPlace: (Place & { at: number }) | null;
+}
+
+/** Whether any phone but `except` heard the sensor at that time. */
+export const isHeard = ({ phones }: ContactState, at: number, except?: string): boolean =>
+  Object.entries(phones).some(
+    ([deviceId, word]) => deviceId !== except && word.hears && at - word.at <= word.holdsMs,
+  );
+
+function noteWord(state: ContactState, reading: Sample): RuleOutcome<ContactState> {
+  const { at } = reading;
+  const { deviceId, steady, place } = witnessOf(reading);
+  const before = state.phones[deviceId];
+  if (before && before.at >= at) {
+    return undefined;
+  }
+  const hears = reading.value === presenceValue.inRange;
+  const isNewLoss = !hears && !steady && before?.hears !== false;
+  const isBack = hears && state.loss?.deviceId === deviceId;
+  const running = isBack ? null : state.loss;
+  return {
+    state: {
+      phones: { ...state.phones, [deviceId]: { at, hears, holdsMs: stateHoldsFor(reading) } },
+      loss: running ?? (isNewLoss ? { at, deviceId } : null),
+      lastPlace: place && at > (state.lastPlace?.at ?? 0) ? { ...place, at } : state.lastPlace,
+    },
+  };
+}
+
+interface ContactLossOptions<Config> {
+  event: string;
+  messages: { lost: string; lost_late: string };
+  mattersAt?(lostAt: number, context: RuleContext<Config>): boolean;
+}
+
+/**
+ * Alerts when a phone has been out of contact for the grace. The main phone's loss always counts;
+ * another phone's counts only if no phone hears the sensor.
+ */
+export const contactLossRule = <Config>({
+  event,
+  messages,
+  mattersAt = () => true,
+}: ContactLossOptions<Config>): Rule<ContactState, Config> => ({
+  event,
+  kinds: ['presence'],
+  messages,
+  start: () => ({ phones: {}, loss: null, lastPlace: null }),
+
+  onReading: noteWord,
+  // A loss is reported once its grace is over, by when another phone may have spoken.
+  onLateReading: noteWord,
+  deadline: ({ loss }) => loss && loss.at + CONTACT_GRACE,
+
+  onDeadline(state, at, context) {
+    const { loss } = state;
+    const counts =
+      loss !== null &&
+      mattersAt(loss.at, context) &&
+      (loss.deviceId === context.settings.mainDeviceId || !isHeard(state, at, loss.deviceId));
+    return { state: { ...state, loss: null }, alerts: counts ? [contactLossAlert(loss.at)] : [] };
+  },
+});

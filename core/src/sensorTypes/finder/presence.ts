@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import { presenceValue, type Sample } from '../../model';
+import { toIso } from '../../time';
+import { witnessOf } from '../contactLoss';
+import { Moment, type RecordKind } from '../records';
+import { LONGEST_UNCONFIRMED_STATE, stateHoldsFor, stateSpans } from '../stateSpans';
+
+const PresenceSpan = v.object({ start: Moment, end: Moment, inRange: v.boolean() });
+export type PresenceSpan = v.InferOutput<typeof PresenceSpan>;
+
+/** Each phone reports for itself; the tag is in range while any of them hears it. */
+function asHousehold(readings: readonly Sample[]): Sample[] {
+  const heardUntil = new Map<string, number>();
+  return readings.map(reading => {
+    const hears = reading.value === presenceValue.inRange;
+    heardUntil.set(witnessOf(reading).deviceId, hears ? reading.at + stateHoldsFor(reading) : 0);
+    const heard = Math.max(...heardUntil.values()) > reading.at;
+    return { ...reading, value: heard ? presenceValue.inRange : presenceValue.outOfRange };
+  });
+}
+
+/** Time between spans is time in which no phone was watching. */
+export const presenceRecords: RecordKind<object, PresenceSpan> = {
+  readingKind: 'presence',
+  marginMs: LONGEST_UNCONFIRMED_STATE,
+  derive: ({ from, to }, { readings, now }) =>
+    stateSpans(asHousehold(readings), now)
+      .filter(({ start, end }) => start < to && end > from)
+      .map(({ start, end, value }) => ({
+        start: Math.max(start, from),
+        end: Math.min(end, to),
+        inRange: value === presenceValue.inRange,
+      })),
+  toWire: span => ({ ...span, start: toIso(span.start), end: toIso(span.end) }),
+  fromWire: PresenceSpan,
+};

@@ -1,0 +1,68 @@
+import * as v from 'valibot';
+import { limits, TimeOfDay, TimeZone, type ConfigVersion } from '../../model';
+import { dayNumberAt, instantOf, MINUTE, type TimeRange } from '../../time';
+import { configSpans } from '../records';
+
+export const LONGEST_GRACE_MIN = 240;
+const GRACE_MESSAGE = `The grace is a whole number of minutes, from 0 to ${LONGEST_GRACE_MIN}.`;
+
+export const MedSchedule = v.object({
+  times: v.optional(
+    v.pipe(
+      v.array(TimeOfDay, 'Give the times as a list.'),
+      v.maxLength(limits.dosesPerDay, `A schedule has at most ${limits.dosesPerDay} doses a day.`),
+      v.check(times => new Set(times).size === times.length, 'Two doses have the same time.'),
+      v.transform(times => [...times].sort()),
+    ),
+    ['08:00'],
+  ),
+  graceMin: v.optional(
+    v.pipe(
+      v.number(GRACE_MESSAGE),
+      v.integer(GRACE_MESSAGE),
+      v.minValue(0, GRACE_MESSAGE),
+      v.maxValue(LONGEST_GRACE_MIN, GRACE_MESSAGE),
+    ),
+    30,
+  ),
+  timeZone: v.optional(TimeZone, 'UTC'),
+});
+export type MedSchedule = v.InferOutput<typeof MedSchedule>;
+
+export interface DueDose {
+  dueAt: number;
+  /** When it counts as missed. */
+  graceEndsAt: number;
+  /** Its HH:MM in the schedule. */
+  time: string;
+}
+
+/** The doses of one schedule in a range, in order. */
+export function dosesDueUnder(
+  { times, graceMin, timeZone }: MedSchedule,
+  { from, to }: TimeRange,
+): DueDose[] {
+  // Keyed by instant, since a time that a clock change skips can land on another dose.
+  const doses = new Map<number, DueDose>();
+  const lastDay = dayNumberAt(to, timeZone);
+  for (let day = dayNumberAt(from, timeZone); day <= lastDay; day++) {
+    for (const time of times) {
+      const dueAt = instantOf(day, time, timeZone);
+      if (dueAt >= from && dueAt < to) {
+        doses.set(dueAt, { dueAt, graceEndsAt: dueAt + graceMin * MINUTE, time });
+      }
+    }
+  }
+  return [...doses.values()].sort((a, b) => a.dueAt - b.dueAt);
+}
+
+/** Each dose follows the schedule that stood when it fell due, so an edit affects future doses only. */
+export const dosesDue = (
+  history: readonly ConfigVersion<MedSchedule>[],
+  range: TimeRange,
+): DueDose[] =>
+  configSpans(history).flatMap(span => {
+    const from = Math.max(span.from, range.from);
+    const to = Math.min(span.to, range.to);
+    return from < to ? dosesDueUnder(span.config, { from, to }) : [];
+  });

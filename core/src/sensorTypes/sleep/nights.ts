@@ -1,0 +1,168 @@
+import * as v from 'valibot';
+import { sleepPhaseValue, type SleepPhase } from '../../model';
+import { DAY, HOUR, toIso } from '../../time';
+import { Moment, type EditRefusal, type RecordKind, type RecordSources } from '../records';
+import { stateSpans } from '../stateSpans';
+
+const LONGEST_NIGHT = 16 * HOUR;
+/** Sleep that starts this long after the last is another night. */
+const BETWEEN_NIGHTS = 3 * HOUR;
+/** Lying awake before sleep counts as time in bed for this long. */
+const FALLING_ASLEEP = HOUR;
+/** Anything shorter is a nap, which must not take the place of last night. */
+const SHORTEST_NIGHT = HOUR;
+
+const phases = Object.keys(sleepPhaseValue) as SleepPhase[];
+
+export const sleepPhaseOf = (value: number): SleepPhase =>
+  phases.find(phase => sleepPhaseValue[phase] === value) ?? 'awake';
+
+const Segment = v.object({ start: Moment, end: Moment, phase: v.picklist(phases) });
+export type Segment = v.InferOutput<typeof Segment>;
+
+const Night = v.object({
+  id: v.string(),
+  bedAt: Moment,
+  wakeAt: Moment,
+  segments: v.array(Segment),
+  edited: v.boolean(),
+});
+export type Night = v.InferOutput<typeof Night>;
+
+/** Changed fields only, so that a night still being recorded keeps growing. */
+const NightChange = v.strictObject(
+  {
+    bedAt: v.optional(Moment),
+    wakeAt: v.optional(Moment),
+    deleted: v.optional(v.array(v.object({ start: Moment, end: Moment })), []),
+  },
+  'A night takes bedAt, wakeAt and deleted.',
+);
+
+const isAsleep = ({ phase }: Segment) => phase !== 'awake';
+
+export const timeAsleep = ({ segments }: Night): number =>
+  segments.filter(isAsleep).reduce((sum, { start, end }) => sum + end - start, 0);
+
+const within = (segments: Segment[], from: number, to: number): Segment[] =>
+  segments
+    .filter(({ start, end }) => start < to && end > from)
+    .map(({ start, end, phase }) => ({
+      start: Math.max(start, from),
+      end: Math.min(end, to),
+      phase,
+    }));
+
+/** One night as recorded, with the waking time on both sides that an edit may take in. */
+interface Recording {
+  asleepAt: number;
+  wakeAt: number;
+  segments: Segment[];
+}
+
+function recordingsOf({ readings, now }: RecordSources<unknown>): Recording[] {
+  const recordings: Recording[] = [];
+  let awake: Segment[] = [];
+  for (const { start, end, value } of stateSpans(readings, now)) {
+    const segment = { start, end, phase: sleepPhaseOf(value) };
+    const last = recordings.at(-1);
+    if (!isAsleep(segment)) {
+      awake.push(segment);
+      last?.segments.push(segment);
+      continue;
+    }
+    if (
+      last &&
+      start - last.wakeAt < BETWEEN_NIGHTS &&
+      start - last.asleepAt < LONGEST_NIGHT - FALLING_ASLEEP
+    ) {
+      last.segments.push(segment);
+      last.wakeAt = end;
+    } else {
+      recordings.push({ asleepAt: start, wakeAt: end, segments: [...awake, segment] });
+    }
+    awake = [];
+  }
+  return recordings.filter(({ asleepAt, wakeAt }) => wakeAt - asleepAt >= SHORTEST_NIGHT);
+}
+
+const holds = ({ asleepAt, wakeAt }: Recording, at: number) => at >= asleepAt && at < wakeAt;
+
+function nightOf(recording: Recording, edits: RecordSources['edits']): Night {
+  const changes = edits
+    .filter(({ at }) => holds(recording, at))
+    .map(({ change }) => v.parse(NightChange, change));
+  const { asleepAt } = recording;
+  let bedAt = within(recording.segments, asleepAt - FALLING_ASLEEP, Infinity)[0]?.start ?? asleepAt;
+  let wakeAt = Math.min(recording.wakeAt, bedAt + LONGEST_NIGHT);
+  let { segments } = recording;
+  for (const change of changes) {
+    bedAt = change.bedAt ?? bedAt;
+    wakeAt = change.wakeAt ?? wakeAt;
+    for (const { start, end } of change.deleted) {
+      segments = [...within(segments, -Infinity, start), ...within(segments, end, Infinity)];
+    }
+  }
+  return {
+    id: String(asleepAt),
+    bedAt,
+    wakeAt,
+    segments: within(segments, bedAt, wakeAt),
+    edited: changes.length > 0,
+  };
+}
+
+const invalid = (field: string, message: string): EditRefusal => ({
+  code: 'invalid',
+  field,
+  message,
+});
+
+/** The rule for a night's times, for the form and the server alike. */
+export function checkNightTimes(bedAt: number, wakeAt: number): EditRefusal | null {
+  if (bedAt >= wakeAt) {
+    return invalid('wakeAt', 'The wake-time must come after the bed-time.');
+  }
+  return wakeAt - bedAt > LONGEST_NIGHT
+    ? invalid('wakeAt', 'A night lasts 16 hours at most.')
+    : null;
+}
+
+export const nightRecords: RecordKind<object, Night> = {
+  readingKind: 'sleepPhase',
+  marginMs: DAY,
+  derive: ({ from, to }, sources) =>
+    recordingsOf(sources)
+      .map(recording => nightOf(recording, sources.edits))
+      .filter(({ bedAt, wakeAt }) => bedAt < to && wakeAt > from),
+
+  checkEdit(edit, sources) {
+    const parsed = v.safeParse(NightChange, edit.change);
+    if (!parsed.success) {
+      const [issue] = parsed.issues;
+      return invalid(v.getDotPath(issue) ?? '', issue.message);
+    }
+    const latest = recordingsOf(sources).at(-1);
+    if (!latest || !holds(latest, edit.at)) {
+      return { code: 'notLatestNight', message: 'Only the most recent night can be edited.' };
+    }
+    const { bedAt, wakeAt } = nightOf(latest, [...sources.edits, edit]);
+    const isElsewhere = bedAt >= latest.wakeAt || wakeAt <= latest.asleepAt;
+    return (
+      checkNightTimes(bedAt, wakeAt) ??
+      (isElsewhere ? invalid('bedAt', 'These times leave out all of the recorded night.') : null)
+    );
+  },
+
+  toWire: night => ({
+    ...night,
+    bedAt: toIso(night.bedAt),
+    wakeAt: toIso(night.wakeAt),
+    segments: night.segments.map(({ start, end, phase }) => ({
+      start: toIso(start),
+      end: toIso(end),
+      phase,
+    })),
+  }),
+  fromWire: Night,
+};
