@@ -1,10 +1,12 @@
 import common from './common.json';
+import connection from './connection.json';
 import dashboard from './dashboard.json';
 import home from './home.json';
 import sensorTypes from './sensorTypes.json';
 
 export const en = {
   common,
+  connection,
   dashboard,
   home,
   sensorTypes,

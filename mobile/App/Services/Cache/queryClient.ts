@@ -1,0 +1,25 @@
+import { DAY, SECOND } from '@sensor-companion/core/time';
+import { QueryClient } from '@tanstack/react-query';
+import { ApiError } from '../Api';
+
+/** Spread into a query's options, it keeps the query's data (plain JSON) for use offline. */
+export const keptOffline = { meta: { keptOffline: true }, gcTime: 7 * DAY } as const;
+
+const MOST_RETRIES = 2;
+
+// An unreachable server is not retried here: every query is fetched again when it returns.
+const isWorthRetrying = (error: Error) =>
+  error instanceof ApiError && (error.kind === 'failed' || error.status === 429);
+
+export const createQueryClient = () =>
+  new QueryClient({
+    defaultOptions: {
+      // Only our own server's answer says whether we are online: it may be on the local network.
+      queries: {
+        networkMode: 'always',
+        staleTime: 30 * SECOND,
+        retry: (failures, error) => failures < MOST_RETRIES && isWorthRetrying(error),
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });

@@ -1,0 +1,2 @@
+export { parseServerAddress } from './serverAddress';
+export { createSessionKeeper, type Session, type SessionKeeper } from './sessionKeeper';

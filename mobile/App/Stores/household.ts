@@ -1,0 +1,33 @@
+import type { SensorSample } from '@sensor-companion/core/model';
+import type { Stop } from '@sensor-companion/core/time';
+import { createEmitter } from '../Helpers/emitter';
+import { startReconnection } from '../Services/Api';
+import { startSavingOfflineCache, startSensorCache } from '../Services/Cache';
+import type { Session } from '../Services/Session';
+import type { Foundation } from './runtime';
+
+export type Household = ReturnType<typeof startHousehold>;
+
+/** Starts all that lives from sign-in to sign-out, with or without a screen. */
+export function startHousehold(runtime: Foundation, session: Session) {
+  const { api, clock, queryClient } = runtime;
+  const stops: Stop[] = [];
+  /** Stops it at sign-out, before anything that was started earlier. */
+  function own<Part extends Stop | { stop: Stop }>(part: Part): Part {
+    stops.unshift(typeof part === 'function' ? part : () => part.stop());
+    return part;
+  }
+
+  own(startReconnection(api, clock));
+  own(startSavingOfflineCache(runtime, session.userId));
+  const sensors = own(startSensorCache(api, queryClient));
+  const readings = createEmitter<SensorSample>();
+  own(readings.subscribe(sensors.hear));
+
+  return {
+    session,
+    sensors,
+    readings,
+    stop: () => stops.splice(0).forEach(stop => stop()),
+  };
+}

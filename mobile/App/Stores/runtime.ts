@@ -1,0 +1,99 @@
+import { systemClock, type Clock } from '@sensor-companion/core/time';
+import { createObservable } from '../Helpers/emitter';
+import { createApi, createCorrectedClock } from '../Services/Api';
+import { createQueryClient, eraseOfflineCache, restoreOfflineCache } from '../Services/Cache';
+import type { Device } from '../Services/Device/Device';
+import { createSessionKeeper } from '../Services/Session';
+import { startHousehold, type Household } from './household';
+import { createStore } from './store';
+
+/** What differs between a phone, the preview and a test. */
+export interface Platform {
+  device: Device;
+  /** The phone's own clock. */
+  clock?: Clock;
+  /** Used until the user gives another. Empty makes the sign-in screen ask. */
+  defaultServerUrl: string;
+  /** Never in a release for phones. */
+  allowsPlainHttp: boolean;
+  requestTimeoutMs?: number;
+}
+
+function createFoundation(platform: Platform) {
+  const { device, defaultServerUrl } = platform;
+  const { storage, secureStore } = device;
+  const clock = createCorrectedClock(platform.clock ?? systemClock, storage);
+  const sessionKeeper = createSessionKeeper({ storage, secureStore, defaultServerUrl });
+  const api = createApi({ sessionKeeper, clock, timeoutMs: platform.requestTimeoutMs });
+  return {
+    platform,
+    device,
+    storage,
+    /** Agrees with the server, whatever the phone's own clock says. */
+    clock,
+    sessionKeeper,
+    api,
+    queryClient: createQueryClient(),
+    store: createStore(),
+  };
+}
+
+/** The parts of the runtime that a household is built on. */
+export type Foundation = ReturnType<typeof createFoundation>;
+export type Runtime = ReturnType<typeof createRuntime>;
+
+/** Builds and starts what lives as long as the app. It needs no mounted screen. */
+export function createRuntime(platform: Platform) {
+  const foundation = createFoundation(platform);
+  const { api, clock, device, queryClient, sessionKeeper, storage } = foundation;
+  /** Undefined until storage has been read, and null while signed out. */
+  const household = createObservable<Household | null | undefined>(undefined);
+  let stopped = false;
+
+  function endHousehold() {
+    household.get()?.stop();
+    queryClient.clear();
+  }
+
+  async function followSession() {
+    const session = sessionKeeper.session.get();
+    // Storage that fails here costs only the offline cache.
+    await (
+      session ? restoreOfflineCache(foundation, session.userId) : eraseOfflineCache(storage)
+    ).catch(() => {});
+    if (stopped || session !== sessionKeeper.session.get()) {
+      queryClient.clear();
+    } else if (session !== household.get()?.session) {
+      household.set(session && startHousehold(foundation, session));
+    }
+  }
+
+  let settled = Promise.allSettled([clock.restore(), sessionKeeper.restore()]).then(followSession);
+  const stops = [
+    sessionKeeper.session.subscribe(() => {
+      if (household.get() !== undefined) {
+        endHousehold();
+        household.set(null);
+        settled = settled.then(followSession);
+      }
+    }),
+    api.reachable.subscribe(reachable => reachable && void queryClient.invalidateQueries()),
+    device.appState.subscribe(state => {
+      if (state === 'active') {
+        void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+      }
+    }),
+  ];
+
+  return {
+    ...foundation,
+    household,
+    /** Resolves once `household` has caught up with the session. */
+    settled: () => settled,
+    stop() {
+      stopped = true;
+      stops.forEach(stop => stop());
+      endHousehold();
+    },
+  };
+}
