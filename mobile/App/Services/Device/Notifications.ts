@@ -1,7 +1,7 @@
 import type { Stop } from '@sensor-companion/core/time';
 
 export interface Notice {
-  /** Showing an id again replaces the notice. */
+  /** Showing an id again replaces the notice, also one that is still scheduled. */
   id: string;
   title: string;
   body: string;
