@@ -1,6 +1,7 @@
 import common from './common.json';
 import connection from './connection.json';
 import dashboard from './dashboard.json';
+import device from './device.json';
 import home from './home.json';
 import sensorTypes from './sensorTypes.json';
 
@@ -8,6 +9,7 @@ export const en = {
   common,
   connection,
   dashboard,
+  device,
   home,
   sensorTypes,
 };

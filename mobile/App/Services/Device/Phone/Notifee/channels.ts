@@ -1,5 +1,5 @@
 import notifee, { AndroidImportance } from '@notifee/react-native';
-import { t } from 'i18next';
+import { i18n } from '../../../../Localization/i18n';
 import type { Notice } from '../../Notifications';
 import { createAlarmChannel } from '../extras';
 
@@ -15,7 +15,7 @@ const manners = {
 
 /** Makes sure that the channel exists, and gives its id. */
 export async function openChannel(channel: Channel): Promise<string> {
-  const name = t(`device.channels.${channel}`);
+  const name = i18n.t(`device.channels.${channel}`);
   if (channel === 'alarm' && (await createAlarmChannel('alarm-audio', name))) {
     return 'alarm-audio';
   }
