@@ -1,10 +1,8 @@
 import type { SensorPanel } from '../SensorPanel';
+import { batteryText } from '../vitals';
 
 export const unknownPanel: SensorPanel = {
-  headline: ({ batteryPct }, { t, format }) => ({
-    text:
-      batteryPct === null
-        ? t('home.noReading')
-        : t('home.battery', { level: format.percent(batteryPct) }),
+  headline: (sensor, wording) => ({
+    text: batteryText(sensor, wording) ?? wording.t('home.noReading'),
   }),
 };

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../Components/ListRow';
+import { Page } from '../../Components/Page';
+import { Section } from '../../Components/Section';
+import { useSensor } from '../../Stores/Sensors';
+import type { ScreenProps } from '../Root/routes';
+import { SensorGone } from '../Root/SensorGone';
+import { panelOf } from '../SensorPanels';
+import { DashboardHeadline } from './DashboardHeadline';
+
+export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>) {
+  const { sensorId } = route.params;
+  const { t } = useTranslation();
+  const sensor = useSensor(sensorId);
+  if (!sensor) {
+    return <SensorGone />;
+  }
+
+  const { DashboardChart, Controls } = panelOf(sensor.type);
+  return (
+    <Page wide title={sensor.name} onBack={navigation.goBack}>
+      <DashboardHeadline sensor={sensor} />
+      {DashboardChart && <DashboardChart sensor={sensor} />}
+      {Controls && <Controls sensor={sensor} />}
+      <Section>
+        <ListRow
+          icon="chart-line"
+          title={t('dashboard.history')}
+          onPress={() => navigation.navigate('History', { sensorId })}
+        />
+        <ListRow
+          icon="cog-outline"
+          title={t('dashboard.settings')}
+          onPress={() => navigation.navigate('SensorSettings', { sensorId })}
+        />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,71 @@
+import { isBatteryLow } from '@sensor-companion/core/rules';
+import { sensorTypeOf } from '@sensor-companion/core/sensorTypes';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../Components/AppText';
+import { BatteryBadge } from '../../Components/BatteryBadge';
+import { IconDisc } from '../../Components/IconDisc';
+import { Tappable } from '../../Components/Tappable';
+import { useSensor } from '../../Stores/Sensors';
+import { useTextScale } from '../../Theme';
+import { panelOf } from '../SensorPanels';
+import { useWording } from '../SensorPanels/useWording';
+import { batteryText, lastSeenText } from '../SensorPanels/vitals';
+import { useStyles } from './styles';
+
+const LARGE_TEXT = 1.3;
+
+interface Props {
+  sensorId: string;
+  onOpen: (sensorId: string) => void;
+}
+
+export const SensorCard = memo(function SensorCard({ sensorId, onOpen }: Props) {
+  const sensor = useSensor(sensorId);
+  const wording = useWording();
+  const styles = useStyles();
+  const stacked = useTextScale() > LARGE_TEXT;
+  if (!sensor) {
+    return null;
+  }
+
+  const { text, tone, status } = panelOf(sensor.type).headline(sensor, wording);
+  const warning = tone === 'bad' ? status?.text : undefined;
+  const lastSeen = lastSeenText(sensor, wording);
+  const spoken = [sensor.name, text, warning, batteryText(sensor, wording), lastSeen];
+
+  return (
+    <Tappable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => onOpen(sensorId)}
+      style={styles.card}
+    >
+      <IconDisc icon={sensorTypeOf(sensor.type).icon} />
+      <View style={[styles.cardBody, stacked && styles.cardBodyStacked]}>
+        <View style={!stacked && styles.fill}>
+          <AppText numberOfLines={stacked ? 2 : 1}>{sensor.name}</AppText>
+          <AppText variant="heading" tone={tone}>
+            {text}
+          </AppText>
+          {warning !== undefined && (
+            <AppText variant="small" tone="bad">
+              {warning}
+            </AppText>
+          )}
+        </View>
+        <View style={stacked ? styles.vitalsStacked : styles.vitals}>
+          {sensor.batteryPct !== null && (
+            <BatteryBadge
+              percent={sensor.batteryPct}
+              label={wording.format.percent(sensor.batteryPct)}
+              low={isBatteryLow(sensor.batteryPct)}
+            />
+          )}
+          <AppText variant="small" tone="muted">
+            {lastSeen}
+          </AppText>
+        </View>
+      </View>
+    </Tappable>
+  );
+});

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+import { useTextScale } from '../../Theme';
+import { SensorCard } from './SensorCard';
+import { useStyles } from './styles';
+
+const MIN_CARD_WIDTH = 340;
+
+interface Props {
+  sensorIds: string[];
+  header: ReactElement;
+  empty: ReactElement;
+  onOpen: (sensorId: string) => void;
+}
+
+export function SensorGrid({ sensorIds, header, empty, onOpen }: Props) {
+  const styles = useStyles();
+  const cardWidth = MIN_CARD_WIDTH * useTextScale();
+  const [columns, setColumns] = useState(1);
+  return (
+    <View
+      style={styles.fill}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is covered by another reports no width in the browser.
+        if (layout.width > 0) {
+          setColumns(Math.max(1, Math.floor(layout.width / cardWidth)));
+        }
+      }}
+    >
+      <FlatList
+        key={columns}
+        numColumns={columns}
+        data={sensorIds}
+        keyExtractor={id => id}
+        renderItem={({ item }) => (
+          <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+            <SensorCard sensorId={item} onOpen={onOpen} />
+          </View>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        contentContainerStyle={styles.list}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { App } from './App/App';
+import { defaultServerUrl } from './App/Config';
+import { device } from './App/Services/Device';
+import { createRuntime } from './App/Stores/runtime';
+
+// Started here, not in a screen: the OS may launch the app in the background to deliver a reading.
+const runtime = createRuntime({ device, defaultServerUrl, allowsPlainHttp: __DEV__ });
+
+AppRegistry.registerComponent(name, () => () => createElement(App, { runtime }));

@@ -1,0 +1,13 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../App/App';
+import { device } from '../App/Services/Device';
+import { createRuntime } from '../App/Stores/runtime';
+import { PreviewFrame } from './PreviewFrame';
+
+const runtime = createRuntime({ device, defaultServerUrl: location.origin, allowsPlainHttp: true });
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <PreviewFrame simulator={null}>
+    <App runtime={runtime} />
+  </PreviewFrame>,
+);
