@@ -16,12 +16,19 @@ export function PreviewFrame({ simulator, children }: Props) {
         <button className="size" onClick={() => setTablet(!tablet)}>
           {i18n.t(tablet ? 'preview.showPhone' : 'preview.showTablet')}
         </button>
-        <button className="drawer" aria-expanded={drawerOpen} onClick={() => setDrawerOpen(!drawerOpen)}>
+        <button
+          className="drawer"
+          aria-expanded={drawerOpen}
+          onClick={() => setDrawerOpen(!drawerOpen)}
+        >
           {i18n.t(drawerOpen ? 'preview.hideSimulator' : 'preview.simulator')}
         </button>
       </header>
       <main className={tablet ? 'device tablet' : 'device'}>{children}</main>
-      <aside className={drawerOpen ? 'simulator open' : 'simulator'} aria-label={i18n.t('preview.simulator')}>
+      <aside
+        className={drawerOpen ? 'simulator open' : 'simulator'}
+        aria-label={i18n.t('preview.simulator')}
+      >
         {simulator}
       </aside>
     </>

@@ -20,7 +20,8 @@ export default defineConfig({
     react(),
     // Without this, gestures and animations silently stand still.
     babel({
-      include: /mobile[\\/]App[\\/]Components[\\/].*\.tsx?$|react-native-(reanimated|worklets|gesture-handler)[\\/].*\.js$/,
+      include:
+        /mobile[\\/]App[\\/]Components[\\/].*\.tsx?$|react-native-(reanimated|worklets|gesture-handler)[\\/].*\.js$/,
       exclude: /\0rolldown/,
       plugins: ['react-native-worklets/plugin'],
     }),

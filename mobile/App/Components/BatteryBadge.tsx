@@ -17,7 +17,11 @@ export function BatteryBadge({ percent, label, low }: Props) {
   const tone = low ? 'bad' : 'muted';
   return (
     <View style={styles.badge}>
-      <Icon name={low ? 'battery-alert-variant-outline' : batteryIcon(percent)} size={16} tone={tone} />
+      <Icon
+        name={low ? 'battery-alert-variant-outline' : batteryIcon(percent)}
+        size={16}
+        tone={tone}
+      />
       <AppText variant={low ? 'smallStrong' : 'small'} tone={tone}>
         {label}
       </AppText>

@@ -33,7 +33,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const withoutCards = {
     loading: <Loading />,
     failed: (
-      <Notice icon="cloud-off-outline" title={t('home.failedTitle')} message={t('home.failedMessage')}>
+      <Notice
+        icon="cloud-off-outline"
+        title={t('home.failedTitle')}
+        message={t('home.failedMessage')}
+      >
         <ActionButton look="outlined" label={t('common.retry')} onPress={refresh} />
       </Notice>
     ),

@@ -22,7 +22,11 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
         title={i18n.t('common.appName')}
         footer={<ActionButton label={i18n.t('common.retry')} onPress={retry} />}
       >
-        <Notice icon="alert-outline" title={i18n.t('common.crashTitle')} message={i18n.t('common.crashMessage')} />
+        <Notice
+          icon="alert-outline"
+          title={i18n.t('common.crashTitle')}
+          message={i18n.t('common.crashMessage')}
+        />
       </Page>
     );
   }

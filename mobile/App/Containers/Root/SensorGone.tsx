@@ -18,7 +18,11 @@ export function SensorGone() {
       {status === 'loading' ? (
         <Loading />
       ) : (
-        <Notice icon="link-off" title={t('dashboard.goneTitle')} message={t('dashboard.goneMessage')} />
+        <Notice
+          icon="link-off"
+          title={t('dashboard.goneTitle')}
+          message={t('dashboard.goneMessage')}
+        />
       )}
     </Page>
   );

@@ -3,6 +3,7 @@ import connection from './connection.json';
 import dashboard from './dashboard.json';
 import device from './device.json';
 import home from './home.json';
+import preview from './preview.json';
 import sensorTypes from './sensorTypes.json';
 
 export const en = {
@@ -11,5 +12,6 @@ export const en = {
   dashboard,
   device,
   home,
+  preview,
   sensorTypes,
 };
