@@ -94,7 +94,8 @@ function iosGates(): Record<PermissionName, Gate> {
     notifications,
     location: allOf(IOS.LOCATION_WHEN_IN_USE),
     backgroundLocation: allOf(IOS.LOCATION_ALWAYS),
-    camera: allOf(IOS.CAMERA),
+    // The gallery library reads a picture back after saving it, so add-only access is too little.
+    camera: allOf(IOS.CAMERA, IOS.PHOTO_LIBRARY),
     exactAlarms: notNeeded,
     unrestrictedBattery: notNeeded,
   };
