@@ -1,0 +1,147 @@
+import * as v from 'valibot';
+import { describe, expect, it } from 'vitest';
+import { sleepPhaseValue } from '../../src/model';
+import {
+  nightRecords,
+  timeAsleep,
+  wakeDays,
+  WakeWindow,
+  wakeWindowsIn,
+} from '../../src/sensorTypes';
+import { DAY, HOUR, MINUTE, toIso } from '../../src/time';
+import { at } from '../support/watchedSensor';
+
+const BED = at('2027-01-04T23:00:00Z');
+const minute = count => BED + count * MINUTE;
+
+/** A reading a minute. A phase of null is a silence. */
+function recorded(start, stretches) {
+  return stretches
+    .flatMap(([phase, minutes]) => Array(minutes).fill(phase))
+    .map((phase, index) => ({
+      at: start + index * MINUTE,
+      kind: 'sleepPhase',
+      value: sleepPhaseValue[phase],
+      intervalSec: 60,
+    }))
+    .filter(({ value }) => value !== undefined);
+}
+
+const NIGHT = [
+  ['awake', 15],
+  ['light', 120],
+  ['deep', 90],
+  ['awake', 10],
+  ['light', 215],
+  ['awake', 5],
+];
+const sources = (readings, edits = []) => ({
+  now: BED + 3 * DAY,
+  readings,
+  edits,
+  configHistory: [],
+});
+const nightsOf = (...parts) => nightRecords.derive({ from: 0, to: Infinity }, sources(...parts));
+const edit = change => ({ at: minute(15), change });
+
+describe('a night', () => {
+  it('runs from lying down to the end of the last sleep', () => {
+    const [night] = nightsOf(recorded(BED, NIGHT));
+    expect(night).toMatchObject({ bedAt: BED, wakeAt: minute(450), edited: false });
+    expect(night.segments.map(segment => segment.phase)).toEqual([
+      'awake',
+      'light',
+      'deep',
+      'awake',
+      'light',
+    ]);
+    expect(timeAsleep(night)).toBe(425 * MINUTE);
+  });
+
+  it('does not bridge a silence', () => {
+    const [night] = nightsOf(
+      recorded(BED, [
+        ['light', 60],
+        [null, 45],
+        ['light', 60],
+      ]),
+    );
+    expect(night.segments).toMatchObject([{ end: minute(60) }, { start: minute(105) }]);
+  });
+
+  it('is built from a sensor that reports changes only', () => {
+    const readings = [
+      [0, 1],
+      [90, 2],
+      [240, 1],
+      [400, 0],
+    ].map(([count, value]) => ({ at: minute(count), kind: 'sleepPhase', value }));
+    expect(timeAsleep(nightsOf(readings)[0])).toBe(400 * MINUTE);
+  });
+
+  it('is told from the next by a sensor that says "awake" all day, and a nap is no night', () => {
+    const day = [...NIGHT, ['awake', 400], ['light', 25], ['awake', 560]];
+    const nights = nightsOf(recorded(BED, [...day, ...NIGHT]));
+    expect(nights.map(night => night.wakeAt)).toEqual([minute(450), minute(450) + DAY]);
+    expect(nights[1].bedAt).toBe(minute(15) + DAY - HOUR);
+  });
+
+  it('keeps its edit when a late upload makes it start earlier', () => {
+    const edits = [
+      edit({
+        wakeAt: toIso(minute(400)),
+        deleted: [{ start: toIso(minute(135)), end: toIso(minute(225)) }],
+      }),
+    ];
+    const [night] = nightsOf(
+      [...recorded(minute(-50), [['light', 50]]), ...recorded(BED, NIGHT)],
+      edits,
+    );
+    expect(night).toMatchObject({ bedAt: minute(-50), wakeAt: minute(400), edited: true });
+    expect(night.segments.map(segment => segment.phase)).not.toContain('deep');
+  });
+
+  it.each([
+    [{ wakeAt: toIso(BED) }, /after the bed-time/],
+    [{ wakeAt: toIso(BED + 16 * HOUR + 1) }, /16 hours/],
+    [{ bedAt: toIso(BED + DAY), wakeAt: toIso(BED + DAY + HOUR) }, /recorded night/],
+    [{ wakeAt: '07:10' }, /ISO 8601/],
+    [{ wakeat: toIso(BED) }, /takes bedAt/],
+  ])('refuses the edit %j', (change, message) => {
+    expect(nightRecords.checkEdit(edit(change), sources(recorded(BED, NIGHT))).message).toMatch(
+      message,
+    );
+  });
+
+  it('may last exactly 16 hours, and is editable only while it is the latest', () => {
+    const longest = edit({ wakeAt: toIso(BED + 16 * HOUR) });
+    const first = recorded(BED, NIGHT);
+    expect(nightRecords.checkEdit(longest, sources(first))).toBeNull();
+    expect(
+      nightRecords.checkEdit(longest, sources([...first, ...recorded(BED + DAY, NIGHT)])).code,
+    ).toBe('notLatestNight');
+  });
+});
+
+describe('a wake window', () => {
+  const week = { from: at('2027-01-03T00:00:00+02:00'), to: at('2027-01-10T00:00:00+02:00') };
+
+  it('belongs to the waking day, also when it starts before midnight', () => {
+    const windows = wakeWindowsIn(
+      { earliest: '23:45', latest: '00:15', days: wakeDays.weekdays },
+      week,
+      'Europe/Helsinki',
+    );
+    expect(windows).toHaveLength(5);
+    expect(windows[0]).toEqual({
+      from: at('2027-01-03T23:45:00+02:00'),
+      to: at('2027-01-04T00:15:00+02:00'),
+    });
+  });
+
+  it('is refused when its times are swapped', () => {
+    expect(() => v.parse(WakeWindow, { earliest: '07:00', latest: '06:30' })).toThrow(
+      /after the earliest/,
+    );
+  });
+});
