@@ -1,5 +1,7 @@
 export * from './auth';
+export * from './history';
 export * from './household';
+export * from './query';
 export * from './readings';
 export * from './route';
 export * from './sensors';

@@ -6,6 +6,7 @@ export const uploadReadings = route({
   method: 'POST',
   path: '/readings/batch',
   summary: 'Store readings, dropping duplicates',
+  bodyBytes: limits.batchBytes,
   body: v.object({
     // Rows are checked one by one, so that a bad one does not refuse the rest.
     readings: v.pipe(

@@ -1,3 +1,5 @@
 export * from './clock';
 export * from './durations';
+export * from './iso';
+export * from './offsetReader';
 export * from './wallClock';

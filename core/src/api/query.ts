@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+import { Id } from '../model';
+import { parseIsoTime } from '../time';
+
+export const TIME_FORMAT =
+  'Give the time in ISO 8601 with its offset, such as 2027-01-06T08:00:00Z.';
+
+/** ISO 8601 on the wire, epoch milliseconds in the handler. */
+const Instant = v.pipe(
+  v.string(),
+  // A plus sign that was not escaped arrives as a space.
+  v.transform(text => parseIsoTime(text.trim().replace(/(:.*) (\d\d:?\d\d)$/, '$1+$2'))),
+  v.number(TIME_FORMAT),
+);
+
+/** A number, which a query string carries as text. */
+export const queryNumber = (message: string) =>
+  v.pipe(
+    v.union([v.number(), v.pipe(v.string(), v.trim(), v.decimal())], message),
+    v.transform(Number),
+    v.finite(message),
+  );
+
+export function wholeNumber(name: string, min: number, max: number) {
+  const message = `${name} is a whole number from ${min} to ${max}.`;
+  return v.pipe(
+    queryNumber(message),
+    v.integer(message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
+}
+
+/** The query of a route that reads one sensor's history from `from` up to, but without, `to`. */
+export const sensorRange = { sensorId: Id, from: Instant, to: Instant };
