@@ -1,5 +1,6 @@
 import type { Feature } from './feature';
+import { previewFeature } from './preview';
 import { sensorsFeature } from './sensors';
 import { statusFeature } from './status';
 
-export const features: Feature[] = [statusFeature, sensorsFeature];
+export const features: Feature[] = [statusFeature, previewFeature, sensorsFeature];

@@ -84,7 +84,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await migrate(database, Object.assign({}, ...all.map(feature => feature.migrations)));
     await app.register(helmet, {
       // A server on loopback speaks plain HTTP.
-      contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+      contentSecurityPolicy: {
+        directives: { upgradeInsecureRequests: null, imgSrc: ["'self'", 'data:', 'blob:'] },
+      },
     });
     for (const feature of all) {
       await feature.register(server);

@@ -22,6 +22,8 @@ export interface Settings {
   /** Addresses of the reverse proxies whose X-Forwarded-For is believed. */
   trustProxy?: string;
   logLevel: string;
+  /** The built browser preview. It holds the simulator, so only the demo and tests serve it. */
+  previewDir?: string;
 }
 
 export const DATABASE_FILE = 'sensors.db';
