@@ -1,4 +1,5 @@
 // Our own profile. docs/family-profile.md is its specification.
+import { randomBytes } from '@noble/ciphers/utils.js';
 import { hex } from '@scure/base';
 import type { Signal } from '../model';
 import { decodeBatteryLevel, decodeTemperature, gatt } from './gatt';
@@ -123,3 +124,5 @@ export function decodeFamilyLogFrame(data: Uint8Array): FamilyLogFrame | null {
   }
   return data[0] === familyLogOp.end ? { frame: 'end' } : null;
 }
+
+export const newFamilyKey = (): string => hex.encode(randomBytes(FAMILY_KEY_BYTES));

@@ -1,0 +1,64 @@
+import { readingKinds } from '@sensor-companion/core/model';
+import type { Sighting } from '../../SensorLink';
+import type { Device, Receiver, SignalSample } from '../Driver';
+
+export type Identity = Pick<Device, 'hardwareId' | 'identified' | 'suffix'>;
+
+export const suffixOf = (id: string): string => id.replaceAll(':', '').slice(-4).toUpperCase();
+
+export const identityFrom = (hardwareId: string): Identity => ({
+  hardwareId,
+  identified: true,
+  suffix: suffixOf(hardwareId),
+});
+
+export const localIdentity = ({ localId }: Sighting): Identity => ({
+  ...identityFrom(`local:${localId}`),
+  identified: false,
+});
+
+export const addressIdentity = (sighting: Sighting, mac = sighting.mac): Identity =>
+  mac ? identityFrom(mac.toUpperCase()) : localIdentity(sighting);
+
+/** What is known of a device before it has told anything. */
+export const untold = {
+  firmware: null,
+  temperature: null,
+  batteryPct: null,
+  locked: null,
+  pairing: {},
+} satisfies Partial<Device>;
+
+/** No sample for a missing value, nor for one that only a faulty sensor could send. */
+export function measured(
+  signal: 'temperature' | 'battery',
+  value: number | null | undefined,
+  at: number,
+): SignalSample[] {
+  const { min, max } = readingKinds[signal];
+  return typeof value === 'number' && value >= min && value <= max ? [{ signal, value, at }] : [];
+}
+
+export function withNewest(device: Device, samples: SignalSample[]): Device {
+  const valueOf = (wanted: SignalSample['signal']) =>
+    samples.find(({ signal }) => signal === wanted)?.value;
+  return {
+    ...device,
+    temperature: valueOf('temperature') ?? device.temperature,
+    batteryPct: valueOf('battery') ?? device.batteryPct,
+  };
+}
+
+/** For a device whose advertisements tell nothing but its name. */
+export function createNameReceiver(
+  kind: Pick<Device, 'model' | 'signals' | 'suggestedType'>,
+): Receiver {
+  let { model } = kind;
+  return {
+    hear(sighting) {
+      model = sighting.advertisement.name?.trim() || model;
+      const device = { ...untold, ...addressIdentity(sighting), ...kind, model };
+      return { device, samples: [], touched: false };
+    },
+  };
+}
