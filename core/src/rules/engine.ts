@@ -1,9 +1,12 @@
 import type { AlertRule, ConfigVersion, ReadingKind, Sample, SensorSettings } from '../model';
-import { MINUTE } from '../time';
+import { DAY, MINUTE } from '../time';
 import type { Alert, NewestReadings, Rule, RuleContext, RuleOutcome } from './rule';
 
 /** An alert raised longer than this after the fact is a dated notice, not news. */
-const LATE_AFTER_MS = 5 * MINUTE;
+export const LATE_AFTER_MS = 5 * MINUTE;
+
+/** How far before its oldest reading or deadline a rule may look into the config's history. */
+export const CONFIG_LOOKBACK_MS = 2 * DAY;
 
 /** All that the rules remember of one sensor. Plain JSON; `{}` is a sensor just added. */
 export type RuleStates = {
@@ -14,6 +17,11 @@ export type RuleStates = {
 export interface RaisedAlert extends Alert {
   event: string;
   late: boolean;
+}
+
+export interface UpcomingAlert {
+  event: string;
+  alert: Alert;
 }
 
 export interface RuleInput {
@@ -165,3 +173,10 @@ export function runRules(rules: readonly Rule[], input: RuleInput, news: RuleNew
     deadline: deadline === Infinity ? null : deadline,
   };
 }
+
+/** What the rules will raise if nothing more is heard. */
+export const upcomingAlerts = (rules: readonly Rule[], input: RuleInput): UpcomingAlert[] =>
+  rules.flatMap(rule => {
+    const { state, context } = startMachine(rule, input, input.states.newest ?? {});
+    return (rule.upcoming?.(state, context) ?? []).map(alert => ({ event: rule.event, alert }));
+  });

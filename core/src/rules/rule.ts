@@ -47,8 +47,8 @@ export interface Rule<State = unknown, Config = JsonObject> {
   /** Its alerts sound through quiet hours, as an alarm must. */
   ignoresQuietHours?: true;
   /**
-   * i18next templates over the alert's values and `at`, with the formats `temperature`, `time`,
-   * `dateTime` and `duration`. Where there is a `<key>_late`, it words an alert raised late.
+   * i18next templates over the alert's values and `at`, with the formats `temperature`, `limit`,
+   * `time` and `dateTime`. Where there is a `<key>_late`, it words an alert raised late.
    */
   messages: Record<string, string>;
   /** The state of a sensor that was just added. */
@@ -64,6 +64,8 @@ export interface Rule<State = unknown, Config = JsonObject> {
   ): RuleOutcome<State>;
   /** When `onDeadline` is next due, if ever. */
   deadline?(state: State, context: RuleContext<Config>): number | null;
+  /** What it will raise if nothing more is heard, for a phone to schedule with its OS. */
+  upcoming?(state: State, context: RuleContext<Config>): Alert[];
   /** Must return a state whose deadline is later, or null. */
   onDeadline?(state: State, at: number, context: RuleContext<Config>): RuleOutcome<State>;
 }

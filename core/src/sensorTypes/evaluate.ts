@@ -7,3 +7,6 @@ export const rulesOf = (typeId: string): Rule[] => [...sensorTypeOf(typeId).rule
 
 export const evaluateRules = (typeId: string, input: RuleInput, news: RuleNews = {}): RuleResult =>
   runRules(rulesOf(typeId), input, news);
+
+export const ruleOf = (typeId: string, event: string): Rule | undefined =>
+  rulesOf(typeId).find(rule => rule.event === event);

@@ -10,3 +10,4 @@ export * from './registry';
 export * from './settings';
 export * from './sleep';
 export * from './stateSpans';
+export * from './temperature';

@@ -29,6 +29,12 @@ export const defaultSettings = (typeId: string, name: string): SensorSettings =>
   config: v.parse(sensorTypeOf(typeId).config, {}),
 });
 
+const settingsFields = Object.keys(SensorSettings.entries) as (keyof SensorSettings)[];
+
+/** The settings alone, out of a whole sensor. */
+export const settingsOf = (sensor: SensorSettings): SensorSettings =>
+  Object.fromEntries(settingsFields.map(field => [field, sensor[field]])) as SensorSettings;
+
 const withoutUndefined = <Fields extends object>(fields: Fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as {
     [Key in keyof Fields]: Exclude<Fields[Key], undefined>;

@@ -1,5 +1,5 @@
 import type { Sample } from '../model';
-import { HOUR, MINUTE, SECOND } from '../time';
+import { gapAfterMs, HOUR, SECOND } from '../time';
 
 export interface StateSpan {
   start: number;
@@ -12,9 +12,7 @@ export const LONGEST_UNCONFIRMED_STATE = 3 * HOUR;
 
 /** After this long without another reading, the state is no longer known. */
 export const stateHoldsFor = ({ intervalSec }: Pick<Sample, 'intervalSec'>): number =>
-  intervalSec === undefined
-    ? LONGEST_UNCONFIRMED_STATE
-    : Math.max(1.5 * intervalSec * SECOND, 5 * MINUTE);
+  intervalSec === undefined ? LONGEST_UNCONFIRMED_STATE : gapAfterMs(intervalSec);
 
 /** Joins readings of a state into spans. Before a gap, a state lasts one interval more. */
 export function stateSpans(readings: readonly Sample[], now: number): StateSpan[] {

@@ -10,3 +10,7 @@ export interface TimeRange {
 }
 
 export const toIso = (at: number): string => new Date(at).toISOString();
+
+/** A silence longer than this between two readings is a gap. */
+export const gapAfterMs = (intervalSec: number): number =>
+  Math.max(1.5 * intervalSec * SECOND, 5 * MINUTE);

@@ -1,0 +1,50 @@
+import * as v from 'valibot';
+import { Id, IsoTime, JsonObject, Notification, Sensor, SettingsChange } from '../model';
+import { route } from './route';
+
+const OfSensor = v.object({ sensorId: Id });
+
+export const changeSettings = route({
+  method: 'PUT',
+  path: '/settings/:sensorId',
+  summary: "Change some of a sensor's settings. The last write of each field wins",
+  params: OfSensor,
+  body: v.object({
+    ...SettingsChange.entries,
+    // A write sent again under the same id changes nothing, so it cannot undo a later one.
+    writeId: v.optional(Id),
+  }),
+  reply: Sensor,
+});
+
+export const listConfigHistory = route({
+  method: 'GET',
+  path: '/settings/:sensorId/history',
+  summary: "The versions of a sensor's config that were in force during a range, oldest first",
+  params: OfSensor,
+  query: v.object({ from: IsoTime, to: v.optional(IsoTime) }),
+  reply: v.object({
+    versions: v.array(v.object({ at: IsoTime, userId: v.nullable(Id), config: JsonObject })),
+  }),
+});
+
+export const listNotifications = route({
+  method: 'GET',
+  path: '/notifications',
+  summary: 'Every notification, shown or not, newest first',
+  query: v.object({
+    sensorId: v.optional(Id),
+    from: v.optional(IsoTime),
+    to: v.optional(IsoTime),
+    cursor: v.optional(v.pipe(v.string(), v.regex(/^-?\d{1,15}_\d{1,9}$/, 'Unknown cursor.'))),
+  }),
+  reply: v.object({ notifications: v.array(Notification), nextCursor: v.nullable(v.string()) }),
+});
+
+export const sendTestAlert = route({
+  method: 'POST',
+  path: '/notifications/test',
+  summary: 'Send the calling device an alert by the way that real ones take',
+  body: OfSensor,
+  reply: v.object({ episode: v.string() }),
+});

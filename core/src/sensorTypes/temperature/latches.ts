@@ -1,0 +1,67 @@
+import type { Sample } from '../../model';
+import type { Alert, RuleContext } from '../../rules';
+import { MINUTE } from '../../time';
+import { hasRecovered, isBeyond, limitOn, sides, type Side } from './limits';
+
+export interface Excursion {
+  since: number;
+  /** `waiting` for the delay to pass, or `withheld` until it proves not to be one already told. */
+  status: 'waiting' | 'withheld' | 'told';
+  /** The calibrated value that the alert names. */
+  value: number;
+}
+
+/** High and low latch apart. */
+export type Latches = Record<Side, Excursion | null>;
+export const openLatches: Latches = { high: null, low: null };
+
+function advance(
+  excursion: Excursion | null,
+  side: Side,
+  { at, value: raw }: Sample,
+  { rule, settings: { calibrationOffset } }: RuleContext,
+  withhold: Side | null,
+): Excursion | null {
+  if (excursion && excursion.status !== 'waiting') {
+    return hasRecovered(raw, calibrationOffset, rule, side) ? null : excursion;
+  }
+  if (!isBeyond(raw, calibrationOffset, rule, side)) {
+    return null;
+  }
+  const since = excursion?.since ?? at;
+  const value = raw + calibrationOffset;
+  // A reading ends the delay, never a timer, so that it does not matter when readings are uploaded.
+  if (at - since < rule.delayMin * MINUTE) {
+    return excursion ?? { since, value, status: 'waiting' };
+  }
+  return { since, value, status: side === withhold ? 'withheld' : 'told' };
+}
+
+/** Undefined when the reading moves neither latch. */
+export function stepLatches(
+  before: Latches,
+  reading: Sample,
+  context: RuleContext,
+  withhold: Side | null = null,
+): { latches: Latches; alerts: Alert[] } | undefined {
+  const high = advance(before.high, 'high', reading, context, withhold);
+  const low = advance(before.low, 'low', reading, context, withhold);
+  if (high === before.high && low === before.low) {
+    return undefined;
+  }
+  const latches = { high, low };
+  const alert = (side: Side, { since, value }: Excursion, at: number): Alert => ({
+    episode: `${side}-${since}`,
+    at,
+    message: side,
+    values: { since, value, limit: limitOn(context.rule, side) ?? value },
+  });
+  const alerts = sides.flatMap(side => {
+    const [was, is] = [before[side], latches[side]];
+    if (is !== was && is?.status === 'told') {
+      return alert(side, is, reading.at);
+    }
+    return was?.status === 'withheld' && !is ? alert(side, was, was.since) : [];
+  });
+  return { latches, alerts };
+}

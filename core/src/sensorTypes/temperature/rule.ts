@@ -1,0 +1,131 @@
+import type { Sample } from '../../model';
+import { alertRuleOf, type Rule, type RuleContext } from '../../rules';
+import { gapAfterMs, HOUR, MINUTE } from '../../time';
+import { openLatches, stepLatches, type Latches } from './latches';
+import { isBeyond, limitOn, sideBroken, sides, type Side } from './limits';
+
+export const SETTLE_MS = HOUR;
+/** A reading's time may be snapped back to just before the preset was chosen. */
+const SETTLE_SLACK_MS = 5 * MINUTE;
+const HOLES_KEPT = 8;
+
+/** A span without readings, which a sensor's log or another phone may still fill. */
+interface Hole {
+  from: number;
+  to: number;
+  /** As they stood at `from`. */
+  latches: Latches;
+  /** The limit broken by the reading at `to`. An excursion that runs into it was told there. */
+  endsBeyond: Side | null;
+}
+
+export interface TemperatureState {
+  latches: Latches;
+  /** After a preset, nothing alerts until the first reading in range, or this time. */
+  settleUntil: number | null;
+  holes: Hole[];
+}
+
+const isWatching = ({ rule }: RuleContext) =>
+  rule.enabled && sides.some(side => limitOn(rule, side) !== null);
+
+const brokenBy = (raw: number, { rule, settings }: RuleContext) =>
+  sideBroken(raw, settings.calibrationOffset, rule);
+
+const leavesGap = (from: number, { at, intervalSec }: Sample, { settings }: RuleContext) =>
+  at - from > gapAfterMs(intervalSec ?? settings.reportIntervalSec);
+
+function isInRange(context: RuleContext): boolean {
+  const newest = context.newest.temperature;
+  return newest !== undefined && brokenBy(newest.value, context) === null;
+}
+
+function start(context: RuleContext): TemperatureState {
+  const settles = context.settings.preset !== null && isWatching(context) && !isInRange(context);
+  return { latches: openLatches, settleUntil: settles ? context.now + SETTLE_MS : null, holes: [] };
+}
+
+function judge(state: TemperatureState, reading: Sample, context: RuleContext) {
+  const step = stepLatches(state.latches, reading, context);
+  return step && { state: { ...state, latches: step.latches }, alerts: step.alerts };
+}
+
+export const temperatureRule: Rule<TemperatureState> = {
+  event: 'temperature',
+  kinds: ['temperature'],
+  messages: {
+    high: 'Too warm: {{value, temperature}}, above your limit of {{limit, limit}}.',
+    low: 'Too cold: {{value, temperature}}, below your limit of {{limit, limit}}.',
+    high_late:
+      'On {{since, dateTime}} it went above your limit of {{limit, limit}}, to {{value, temperature}}.',
+    low_late:
+      'On {{since, dateTime}} it went below your limit of {{limit, limit}}, to {{value, temperature}}.',
+  },
+  start,
+
+  onReading(state, reading, context) {
+    if (!isWatching(context)) {
+      return undefined;
+    }
+    const { at, value } = reading;
+    if (state.settleUntil !== null) {
+      const placed = at >= state.settleUntil - SETTLE_MS - SETTLE_SLACK_MS;
+      if (at < state.settleUntil && !(placed && brokenBy(value, context) === null)) {
+        return undefined;
+      }
+      const settled = { ...state, settleUntil: null };
+      return judge(settled, reading, context) ?? { state: settled };
+    }
+    const from = context.newest.temperature?.at ?? 0;
+    if (!leavesGap(from, reading, context)) {
+      return judge(state, reading, context);
+    }
+    const hole = { from, to: at, latches: state.latches, endsBeyond: brokenBy(value, context) };
+    const resumed = { ...state, holes: [...state.holes, hole].slice(-HOLES_KEPT) };
+    return judge(resumed, reading, context) ?? { state: resumed };
+  },
+
+  // Outside a hole, a late reading is a repeat or tells of time that was already judged.
+  onLateReading(state, reading, context) {
+    const { at, value } = reading;
+    const hole = state.holes.find(({ from, to }) => from < at && at < to);
+    if (!hole) {
+      return undefined;
+    }
+    const step = stepLatches(hole.latches, reading, context, hole.endsBeyond);
+    const rest = { ...hole, from: at, latches: step?.latches ?? hole.latches };
+    const parts = leavesGap(hole.from, reading, context)
+      ? [{ ...hole, to: at, endsBeyond: brokenBy(value, context) }, rest]
+      : [rest];
+    const holes = state.holes.flatMap(each => (each === hole ? parts : each)).slice(-HOLES_KEPT);
+    return { state: { ...state, holes }, alerts: step?.alerts };
+  },
+
+  onSettings(state, previous, context) {
+    const { rule, settings, newest } = context;
+    const before = alertRuleOf(previous, temperatureRule);
+    const moved = (side: Side) =>
+      limitOn(rule, side) !== limitOn(before, side) || rule.enabled !== before.enabled;
+    if (!sides.some(moved)) {
+      return undefined;
+    }
+    if (settings.preset !== previous.preset) {
+      return { state: start(context) };
+    }
+    // Nudging a limit during an excursion must not tell of it again.
+    const kept = (side: Side) =>
+      !moved(side) ||
+      (rule.enabled &&
+        newest.temperature &&
+        isBeyond(newest.temperature.value, settings.calibrationOffset, rule, side))
+        ? state.latches[side]
+        : null;
+    return {
+      state: {
+        latches: { high: kept('high'), low: kept('low') },
+        settleUntil: isWatching(context) && !isInRange(context) ? state.settleUntil : null,
+        holes: isWatching(context) ? state.holes : [],
+      },
+    };
+  },
+};

@@ -1,0 +1,2 @@
+export * from './liveChannel';
+export type { OpenSocket } from './socketLink';
