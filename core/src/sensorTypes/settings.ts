@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { AlertRule, SensorSettings } from '../model';
-import type { SettingsChange } from '../model';
+import type { JsonObject, SettingsChange } from '../model';
 import { defaultAlertRule } from '../rules';
 import type { Preset, PresetLocale } from './definition';
 import { rulesOf } from './evaluate';
@@ -55,6 +55,43 @@ export function mergeSettings<Current extends SensorSettings>(
     ...withoutUndefined(fields),
     rules: [...byEvent.values()],
     config: { ...current.config, ...config },
+  };
+}
+
+/** One change that does what two do in turn. */
+export function combineChanges(first: SettingsChange, second: SettingsChange): SettingsChange {
+  const byEvent = new Map(first.rules?.map(rule => [rule.event, rule]));
+  second.rules?.forEach(rule => byEvent.set(rule.event, { ...byEvent.get(rule.event), ...rule }));
+  const config = { ...first.config, ...second.config };
+  return { ...first, ...second, rules: [...byEvent.values()], config };
+}
+
+const differing = <Fields extends object>(fields: Fields, current: object = {}) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([key, value]) =>
+        Number.isNaN(value) ||
+        JSON.stringify(value) !== JSON.stringify((current as JsonObject)[key]),
+    ),
+  ) as Partial<Fields>;
+
+/** The part of a change that would change anything. */
+export function effectiveChange(
+  current: SensorSettings,
+  { rules = [], config = {}, ...fields }: SettingsChange,
+): SettingsChange {
+  const changedRules = rules.flatMap(({ event, ...rule }) => {
+    const changed = differing(
+      rule,
+      current.rules.find(each => each.event === event),
+    );
+    return Object.keys(changed).length > 0 ? { event, ...changed } : [];
+  });
+  const changedConfig = differing(config, current.config);
+  return {
+    ...differing(fields, current),
+    ...(changedRules.length > 0 && { rules: changedRules }),
+    ...(Object.keys(changedConfig).length > 0 && { config: changedConfig }),
   };
 }
 

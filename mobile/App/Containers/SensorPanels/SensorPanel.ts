@@ -1,4 +1,4 @@
-import type { Sensor } from '@sensor-companion/core/model';
+import type { Sensor, SensorSettings, SettingsChange } from '@sensor-companion/core/model';
 import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
 import type { Tone } from '../../Components/AppText';
@@ -19,6 +19,19 @@ export interface Headline {
   status?: { text: string; tone: Tone };
 }
 
+/** A part of the settings form, in quick setup or in Settings. */
+export interface SettingsFieldsProps {
+  /** With the edits so far, which may not be valid. */
+  settings: SensorSettings;
+  change(change: SettingsChange): void;
+  /** By path, such as `config.times` or `rules.temperature.thresholdLow`. */
+  errors: Partial<Record<string, string>>;
+  /** As saved. Absent while it is being added. */
+  sensor?: Sensor;
+  /** The newest raw value of its main reading. */
+  liveValue?: number;
+}
+
 /** All that the shared screens show of one type of sensor. */
 export interface SensorPanel {
   /** Pure and without fetching, since Home calls it for every card. */
@@ -27,4 +40,14 @@ export interface SensorPanel {
   DashboardChart?: ComponentType<{ sensor: Sensor }>;
   /** The type's own rows on the Dashboard, such as Arm or Ring. */
   Controls?: ComponentType<{ sensor: Sensor }>;
+  /** Says in plain words what will happen under these settings. */
+  setupSentence?(settings: SensorSettings, wording: Wording): string;
+  /** The second line of a preset's tile, given the settings that it makes: "1 to 7 °C". */
+  presetDetail?(settings: SensorSettings, wording: Wording): string;
+  /** The type's own settings: under the presets in quick setup, and above the rules in Settings. */
+  Fields?: ComponentType<SettingsFieldsProps>;
+  /** By event, what stands under a rule's switch in Settings, such as its limits. */
+  ruleFields?: Record<string, ComponentType<SettingsFieldsProps>>;
+  /** Folded away under Advanced. */
+  AdvancedFields?: ComponentType<SettingsFieldsProps>;
 }
