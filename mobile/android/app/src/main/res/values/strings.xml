@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SensorCompanion</string>
+    <string name="app_name">Sensor Companion</string>
 </resources>

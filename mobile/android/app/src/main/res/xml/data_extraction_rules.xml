@@ -1,0 +1,9 @@
+<!-- From Android 12 on, allowBackup="false" does not stop a transfer to a new phone. -->
+<data-extraction-rules>
+  <device-transfer>
+    <exclude domain="root" />
+    <exclude domain="file" />
+    <exclude domain="database" />
+    <exclude domain="sharedpref" />
+  </device-transfer>
+</data-extraction-rules>
