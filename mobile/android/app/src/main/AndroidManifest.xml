@@ -73,7 +73,7 @@
         <action android:name="android.intent.action.VIEW" />
         <category android:name="android.intent.category.DEFAULT" />
         <category android:name="android.intent.category.BROWSABLE" />
-        <data android:scheme="https" android:host="${serverHost}" android:pathPrefix="/sign-in" />
+        <data android:scheme="https" android:host="${serverHost}" android:pathPrefix="/app/" />
       </intent-filter>
     </activity>
 
