@@ -5,6 +5,7 @@ export * from './household';
 export * from './live';
 export * from './query';
 export * from './readings';
+export * from './records';
 export * from './route';
 export * from './sensors';
 export * from './status';

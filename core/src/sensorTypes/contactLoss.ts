@@ -10,8 +10,7 @@ export const CONTACT_GRACE = 30 * SECOND;
 export const Place = v.object({
   latitude: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
   longitude: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-  /** In metres. */
-  accuracy: v.optional(v.number()),
+  accuracyM: v.optional(v.number()),
 });
 export type Place = v.InferOutput<typeof Place>;
 

@@ -38,6 +38,8 @@ export interface RecordKind<Config = JsonObject, Item = unknown> {
   marginMs: number;
   /** The records that touch a range, oldest first. */
   derive(range: TimeRange, sources: RecordSources<Config>): Item[];
+  /** Brings fetched records up to date on a phone, with readings that the server does not have yet. */
+  extend?(items: Item[], unsent: readonly Sample[], now: number): Item[];
   toWire(item: Item): JsonObject;
   fromWire: v.GenericSchema<unknown, Item>;
   /** Checks a change to the record that holds `edit.at`, against every reading since. */

@@ -3,3 +3,4 @@ export * from './durations';
 export * from './iso';
 export * from './offsetReader';
 export * from './wallClock';
+export * from './zoneOffset';

@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from './durations';
-import { zoneOffset } from './wallClock';
+import { zoneOffset } from './zoneOffset';
 
 const WEEK = 7 * DAY;
 const CACHED_WEEKS = 5000;

@@ -1,39 +1,9 @@
-import { DAY, MINUTE, SECOND, type TimeRange } from './durations';
-
-const formats = new Map<string, Intl.DateTimeFormat>();
-
-function formatIn(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-      second: 'numeric',
-    });
-  formats.set(timeZone, format);
-  return format;
-}
-
-/**
- * Milliseconds ahead of UTC. Read from plain digits, because `@date-fns/tz` needs the `longOffset`
- * zone names that Hermes lacks.
- */
-export function zoneOffset(at: number, timeZone: string): number {
-  const digits = formatIn(timeZone).format(at).match(/\d+/g) ?? [];
-  const [month = 1, day, year = 0, hour = 0, minute, second] = digits.map(Number);
-  return (
-    Date.UTC(year, month - 1, day, hour % 24, minute, second) - Math.floor(at / SECOND) * SECOND
-  );
-}
+import { DAY, MINUTE, toIso, type TimeRange } from './durations';
+import { offsetReader } from './offsetReader';
 
 /** The calendar day in a zone, counted from 1 January 1970. */
 export const dayNumberAt = (at: number, timeZone: string): number =>
-  Math.floor((at + zoneOffset(at, timeZone)) / DAY);
+  Math.floor((at + offsetReader(timeZone)(at)) / DAY);
 
 /** Sunday is 0. */
 export const weekdayOf = (dayNumber: number): number => new Date(dayNumber * DAY).getUTCDay();
@@ -45,10 +15,11 @@ export function minutesIntoDay(timeOfDay: string): number {
 
 /** When a zone's clocks show HH:MM on a day. A skipped time moves forward; a repeated one is its first. */
 export function instantOf(dayNumber: number, timeOfDay: string, timeZone: string): number {
+  const offsetAt = offsetReader(timeZone);
   const wall = dayNumber * DAY + minutesIntoDay(timeOfDay) * MINUTE;
-  const byOldOffset = wall - zoneOffset(wall - DAY, timeZone);
-  const byNewOffset = wall - zoneOffset(wall + DAY, timeZone);
-  const showsWall = (at: number) => at + zoneOffset(at, timeZone) === wall;
+  const byOldOffset = wall - offsetAt(wall - DAY);
+  const byNewOffset = wall - offsetAt(wall + DAY);
+  const showsWall = (at: number) => at + offsetAt(at) === wall;
   return byOldOffset === byNewOffset || showsWall(byOldOffset) || !showsWall(byNewOffset)
     ? byOldOffset
     : byNewOffset;
@@ -59,3 +30,11 @@ export function dayAround(at: number, timeZone: string): TimeRange {
   const day = dayNumberAt(at, timeZone);
   return { from: instantOf(day, '00:00', timeZone), to: instantOf(day + 1, '00:00', timeZone) };
 }
+
+/** What a zone's clocks show at a moment, as `yyyy-MM-ddTHH:mm`. */
+export const wallClockAt = (at: number, timeZone: string): string =>
+  toIso(at + offsetReader(timeZone)(at)).slice(0, 16);
+
+/** The reverse of `wallClockAt`. */
+export const instantOfWallClock = (wallClock: string, timeZone: string): number =>
+  instantOf(Date.parse(wallClock.slice(0, 10)) / DAY, wallClock.slice(11), timeZone);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { pressValue, type PressPattern } from '../../model';
+import { pressValue, type JsonObject, type PressPattern, type Sample } from '../../model';
+import { SECOND } from '../../time';
 import type { SensorType } from '../definition';
 
 export const buttonActions = ['photo', 'playPause', 'nextTrack', 'automation', 'none'] as const;
@@ -17,6 +18,15 @@ const Action = v.optional(
 
 export const ButtonConfig = v.object({ single: Action, double: Action, long: Action });
 export type ButtonConfig = v.InferOutput<typeof ButtonConfig>;
+
+/** An older press is logged, but acting on it would only surprise. */
+const FRESH_PRESS = 5 * SECOND;
+
+/** What a reading asks for at `now`. */
+export function actionOfPress(config: JsonObject, press: Sample, now: number): ButtonAction {
+  const pattern = press.kind === 'press' ? pressPatternOf(press.value) : undefined;
+  return pattern && now - press.at <= FRESH_PRESS ? v.parse(ButtonConfig, config)[pattern] : 'none';
+}
 
 const preset = (id: string, icon: string, config: ButtonConfig) => ({
   id,

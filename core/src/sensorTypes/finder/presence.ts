@@ -19,18 +19,27 @@ function asHousehold(readings: readonly Sample[]): Sample[] {
   });
 }
 
+const spansOf = (readings: readonly Sample[], now: number): PresenceSpan[] =>
+  stateSpans(asHousehold(readings), now).map(({ start, end, value }) => ({
+    start,
+    end,
+    inRange: value === presenceValue.inRange,
+  }));
+
+const within = (spans: PresenceSpan[], from: number, to: number) =>
+  spans
+    .filter(({ start, end }) => start < to && end > from)
+    .map(span => ({ ...span, start: Math.max(span.start, from), end: Math.min(span.end, to) }));
+
 /** Time between spans is time in which no phone was watching. */
 export const presenceRecords: RecordKind<object, PresenceSpan> = {
   readingKind: 'presence',
   marginMs: LONGEST_UNCONFIRMED_STATE,
-  derive: ({ from, to }, { readings, now }) =>
-    stateSpans(asHousehold(readings), now)
-      .filter(({ start, end }) => start < to && end > from)
-      .map(({ start, end, value }) => ({
-        start: Math.max(start, from),
-        end: Math.min(end, to),
-        inRange: value === presenceValue.inRange,
-      })),
+  derive: ({ from, to }, { readings, now }) => within(spansOf(readings, now), from, to),
+  extend: (spans, unsent, now) => [
+    ...within(spans, -Infinity, unsent[0]?.at ?? Infinity),
+    ...spansOf(unsent, now),
+  ],
   toWire: span => ({ ...span, start: toIso(span.start), end: toIso(span.end) }),
   fromWire: PresenceSpan,
 };

@@ -36,6 +36,7 @@ export function creditOpenings(
 const Dose = v.object({
   id: v.string(),
   dueAt: Moment,
+  graceEndsAt: Moment,
   time: v.string(),
   status: v.picklist(['pending', 'taken', 'missed']),
   takenAt: v.nullable(Moment),
@@ -49,12 +50,23 @@ function doseOf({ dueAt, graceEndsAt, time }: DueDose, takenAt: number | null, n
   return {
     id: String(dueAt),
     dueAt,
+    graceEndsAt,
     time,
     status: takenAt === null ? untaken : 'taken',
     takenAt,
     late: takenAt !== null && takenAt > graceEndsAt,
   };
 }
+
+function settle(due: readonly DueDose[], openings: number[], now: number): Dose[] {
+  const takenAt = creditOpenings(
+    due,
+    openings.sort((a, b) => a - b),
+  );
+  return due.map(dose => doseOf(dose, takenAt.get(dose.dueAt) ?? null, now));
+}
+
+const openingsIn = (readings: readonly Sample[]) => readings.filter(isOpening).map(({ at }) => at);
 
 // An opening at the edge of a range may be nearer to a dose that lies outside it.
 const MARGIN = 2 * DOSE_WINDOW + LID_BOUNCE;
@@ -67,17 +79,16 @@ export const doseRecords: RecordKind<MedSchedule, Dose> = {
       from: from - MARGIN,
       to: Math.min(to, now + LISTED_AHEAD) + MARGIN,
     });
-    const takenAt = creditOpenings(
-      due,
-      readings.filter(isOpening).map(({ at }) => at),
+    return settle(due, openingsIn(readings), now).filter(
+      ({ dueAt }) => dueAt >= from && dueAt < to,
     );
-    return due
-      .filter(({ dueAt }) => dueAt >= from && dueAt < to)
-      .map(dose => doseOf(dose, takenAt.get(dose.dueAt) ?? null, now));
   },
+  extend: (doses, unsent, now) =>
+    settle(doses, [...doses.flatMap(({ takenAt }) => takenAt ?? []), ...openingsIn(unsent)], now),
   toWire: dose => ({
     ...dose,
     dueAt: toIso(dose.dueAt),
+    graceEndsAt: toIso(dose.graceEndsAt),
     takenAt: dose.takenAt === null ? null : toIso(dose.takenAt),
   }),
   fromWire: Dose,

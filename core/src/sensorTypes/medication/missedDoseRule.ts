@@ -28,6 +28,7 @@ function unjudged({ judgedUntil, openings }: DoseWatch, history: History, aheadM
 }
 
 const NEXT_DOSE_WITHIN = 1.25 * DAY;
+const REMINDED_AHEAD = 7 * DAY;
 
 /** A box that has not been heard since the dose fell due may have been opened all the same. */
 const reminderOf = ({ dueAt, graceEndsAt }: DueDose, heardAt: number): Alert => ({
@@ -62,6 +63,12 @@ export const missedDoseRule: Rule<DoseWatch, MedSchedule> = {
   deadline: (state, { configHistory }) =>
     unjudged(state, configHistory, NEXT_DOSE_WITHIN)[0]?.graceEndsAt ?? null,
 
+  // A suspended phone cannot learn that another saw the dose, so these are always the cautious ones.
+  upcoming: (state, { configHistory }) =>
+    unjudged(state, configHistory, REMINDED_AHEAD)
+      .filter(dose => !dose.taken)
+      .map(dose => reminderOf(dose, -Infinity)),
+
   onDeadline: (state, at, { configHistory, newest }) => ({
     state: {
       ...state,
@@ -73,9 +80,3 @@ export const missedDoseRule: Rule<DoseWatch, MedSchedule> = {
       .map(dose => reminderOf(dose, Math.max(...Object.values(newest).map(reading => reading.at)))),
   }),
 };
-
-/** The reminders to come if the box is never heard again, for a phone to schedule with its OS. */
-export const upcomingReminders = (state: DoseWatch, history: History, aheadMs: number): Alert[] =>
-  unjudged(state, history, aheadMs)
-    .filter(dose => !dose.taken)
-    .map(dose => reminderOf(dose, -Infinity));

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { sleepPhaseValue, type SleepPhase } from '../../model';
+import { sleepPhaseValue, type Sample, type SleepPhase } from '../../model';
 import { DAY, HOUR, toIso } from '../../time';
 import { Moment, type EditRefusal, type RecordKind, type RecordSources } from '../records';
 import { stateSpans } from '../stateSpans';
@@ -60,11 +60,18 @@ interface Recording {
   segments: Segment[];
 }
 
-function recordingsOf({ readings, now }: RecordSources<unknown>): Recording[] {
+const segmentsOf = (readings: readonly Sample[], now: number): Segment[] =>
+  stateSpans(readings, now).map(({ start, end, value }) => ({
+    start,
+    end,
+    phase: sleepPhaseOf(value),
+  }));
+
+function recordingsOf(segments: Segment[]): Recording[] {
   const recordings: Recording[] = [];
   let awake: Segment[] = [];
-  for (const { start, end, value } of stateSpans(readings, now)) {
-    const segment = { start, end, phase: sleepPhaseOf(value) };
+  for (const segment of segments) {
+    const { start, end } = segment;
     const last = recordings.at(-1);
     if (!isAsleep(segment)) {
       awake.push(segment);
@@ -131,10 +138,20 @@ export function checkNightTimes(bedAt: number, wakeAt: number): EditRefusal | nu
 export const nightRecords: RecordKind<object, Night> = {
   readingKind: 'sleepPhase',
   marginMs: DAY,
-  derive: ({ from, to }, sources) =>
-    recordingsOf(sources)
-      .map(recording => nightOf(recording, sources.edits))
+  derive: ({ from, to }, { readings, now, edits }) =>
+    recordingsOf(segmentsOf(readings, now))
+      .map(recording => nightOf(recording, edits))
       .filter(({ bedAt, wakeAt }) => bedAt < to && wakeAt > from),
+
+  extend(nights, unsent, now) {
+    const last = nights.at(-1);
+    const growing = last && !last.edited && unsent.length > 0 ? last : undefined;
+    const added = within(segmentsOf(unsent, now), last?.wakeAt ?? -Infinity, Infinity);
+    return [
+      ...nights.filter(night => night !== growing),
+      ...recordingsOf([...(growing?.segments ?? []), ...added]).map(each => nightOf(each, [])),
+    ];
+  },
 
   checkEdit(edit, sources) {
     const parsed = v.safeParse(NightChange, edit.change);
@@ -142,7 +159,7 @@ export const nightRecords: RecordKind<object, Night> = {
       const [issue] = parsed.issues;
       return invalid(v.getDotPath(issue) ?? '', issue.message);
     }
-    const latest = recordingsOf(sources).at(-1);
+    const latest = recordingsOf(segmentsOf(sources.readings, sources.now)).at(-1);
     if (!latest || !holds(latest, edit.at)) {
       return { code: 'notLatestNight', message: 'Only the most recent night can be edited.' };
     }
