@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { i18n } from '../App/Localization/i18n';
+import { Shade } from './Shade';
 
 interface Props {
   simulator: ReactNode;
@@ -12,7 +13,8 @@ export function PreviewFrame({ simulator, children }: Props) {
   return (
     <>
       <header className="bar">
-        {i18n.t('preview.title')}
+        <span className="title">{i18n.t('preview.title')}</span>
+        <Shade />
         <button className="size" onClick={() => setTablet(!tablet)}>
           {i18n.t(tablet ? 'preview.showPhone' : 'preview.showTablet')}
         </button>

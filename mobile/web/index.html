@@ -5,8 +5,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <title>Sensor Companion</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="../App/Assets/icon.svg" />
     <link rel="stylesheet" href="./preview.css" />
+    <link rel="stylesheet" href="./Shade/shade.css" />
   </head>
   <body>
     <div id="root"></div>

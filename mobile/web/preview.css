@@ -56,10 +56,15 @@ body > div:not(#root) > * {
   height: var(--bar);
   display: flex;
   align-items: center;
-  justify-content: space-between;
   padding-left: 16px;
   background: #101010;
   color: #f3f3f3;
+}
+.bar .title {
+  flex: 1;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 .bar button {
   height: 100%;
