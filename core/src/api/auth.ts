@@ -97,3 +97,27 @@ export const signInWithPasskey = route({
   body: v.object({ ...CeremonyAnswer, device: v.optional(PhoneDetails) }),
   reply: Grant,
 });
+
+export const openEmailLink = route({
+  method: 'GET',
+  path: '/sign-in',
+  summary: 'The page that an emailed link opens. It uses nothing up',
+  open: true,
+  query: v.object({ token: v.optional(v.string(), '') }),
+});
+
+export const getAppleAssociation = route({
+  method: 'GET',
+  path: '/.well-known/apple-app-site-association',
+  summary: 'Name the iOS apps that may use passkeys of this domain',
+  open: true,
+  reply: v.object({ webcredentials: v.object({ apps: v.array(v.string()) }) }),
+});
+
+export const getAndroidAssetLinks = route({
+  method: 'GET',
+  path: '/.well-known/assetlinks.json',
+  summary: 'Name the Android apps that may use passkeys of this domain',
+  open: true,
+  reply: v.array(v.object({ relation: v.array(v.string()), target: JsonObject })),
+});

@@ -1,3 +1,5 @@
+import { DAY, MINUTE } from '../time';
+
 const KIB = 1024;
 
 /** Past one of these, a request is refused with a message that names it. */
@@ -9,10 +11,22 @@ export const limits = {
   pageRows: 10_000,
   seriesPoints: 2000,
   exportPartRows: 100_000,
-  aheadOfServerMs: 5 * 60_000,
+  aheadOfServerMs: 5 * MINUTE,
   sensorsPerAccount: 200,
   usersPerAccount: 25,
   devicesPerAccount: 50,
+  passkeysPerUser: 20,
+  requestsPerSecond: 50,
+  requestBurst: 300,
+  /** Sign-in links and invitations, in an hour. */
+  emailsPerRecipient: 10,
+  emailsPerClient: 60,
+  codeTries: 5,
+  signInLinkMs: 15 * MINUTE,
+  invitationMs: 7 * DAY,
+  accessTokenMs: 15 * MINUTE,
+  refreshTokenMs: 180 * DAY,
+  refreshGraceMs: MINUTE,
   dosesPerDay: 24,
   nameCharacters: 40,
 } as const;

@@ -10,6 +10,10 @@ export const serialKey = (engine: Engine) => (column: ColumnDefinitionBuilder) =
 
 export const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
+/** The row goes when the row of `table` that it names does. */
+export const belongsTo = (table: string) => (column: ColumnDefinitionBuilder) =>
+  column.notNull().references(`${table}.id`).onDelete('cascade');
+
 /** Runs, in the order of their names, the migrations that the database has not had. */
 export async function migrate({ db, engine }: Database, migrations: Record<string, Migration>) {
   const steps = Object.entries(migrations).map(([name, migration]) => [

@@ -1,13 +1,9 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Route, RouteReply, RouteRequest } from '@sensor-companion/core/api';
+import type { Identity } from '@sensor-companion/core/model';
 import { parseOrRefuse } from './errors';
 
-export interface Caller {
-  accountId: string;
-  userId: string;
-  deviceId: string;
-  role: 'owner' | 'member';
-}
+export type Caller = Identity;
 
 /** Names who is calling, or throws a Refusal. It runs before the body is read. */
 export type Authenticate = (request: FastifyRequest) => Promise<Caller>;

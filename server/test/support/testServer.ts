@@ -24,6 +24,8 @@ export async function startTestServer({
       host: '127.0.0.1',
       port: 0,
       secretKey: 'a key for tests only, long enough to pass',
+      // A manual clock would never refill the bucket.
+      requestBurst: Infinity,
       logLevel: process.env.LOG_LEVEL ?? 'error',
       database: settings.database ?? (await createTestDatabase()),
       ...settings,
@@ -33,6 +35,6 @@ export async function startTestServer({
     printed,
     switches,
     anonymous: createClient(server.url),
-    signIn: (email = 'owner@example.org') => signIn(server, email),
+    signIn: (email = 'owner@example.org', options = {}) => signIn(server, email, options),
   });
 }

@@ -26,11 +26,11 @@ export function urlOf({ route, input, serverUrl }: Request): string {
 
 function errorOf({ status, data, headers }: AxiosResponse<string>): ApiError {
   const said = parseJson(ErrorReply, data);
-  if (!said || status > 500) {
+  if (!said || status === 503) {
     return new ApiError('unreachable', { status });
   }
-  if (status === 500) {
-    return new ApiError('failed', { status });
+  if (status >= 500) {
+    return new ApiError('failed', { ...said, status });
   }
   const retryAfterMs = Number(headers['retry-after']) * SECOND || undefined;
   return new ApiError('refused', { ...said, status, retryAfterMs });

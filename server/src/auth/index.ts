@@ -1,0 +1,84 @@
+import type { FastifyRequest } from 'fastify';
+import {
+  describeEmailLink,
+  getIdentity,
+  refreshTokens,
+  requestEmailLink,
+  SERVER_TIME_HEADER,
+  verifyEmailLink,
+  type RouteRequest,
+} from '@sensor-companion/core/api';
+import type { Feature, Server } from '../feature';
+import { enrolDevice } from '../household/devices';
+import { admit } from '../household/members';
+import { invalid } from '../http/errors';
+import { consumeLink, findByCode, findByToken, issueLink } from './emailLinks';
+import { spendEmailQuota } from './emailQuota';
+import { serveLandingPage } from './landingPage';
+import { deliverLink } from './mailer';
+import { createSignInTables } from './tables';
+import { createThrottle } from './throttle';
+import { identify, rotate } from './tokens';
+
+const bearerOf = (request: FastifyRequest) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+function guard(server: Server) {
+  const throttle = createThrottle(server.clock, server.settings.requestBurst);
+  server.authenticate = async request => {
+    const caller = await identify(server, bearerOf(request));
+    throttle(caller.deviceId);
+    return caller;
+  };
+  server.app.addHook('onRequest', async (request, reply) => {
+    void reply.header(SERVER_TIME_HEADER, server.clock.now());
+    if (request.routeOptions.url?.startsWith('/auth/')) {
+      throttle(request.ip);
+    }
+  });
+}
+
+function findLink(server: Server, proof: RouteRequest<typeof verifyEmailLink>['body']) {
+  if (proof.token) {
+    return findByToken(server, proof.token);
+  }
+  if (proof.email && proof.code) {
+    return findByCode(server, proof.email, proof.code);
+  }
+  throw invalid('Give a token, or an email address and its code.', proof.email ? 'code' : 'token');
+}
+
+export const authFeature: Feature = {
+  migrations: { '011-sign-in': createSignInTables },
+  register(server) {
+    const { handle, database } = server;
+    guard(server);
+    serveLandingPage(server);
+
+    handle(requestEmailLink, async ({ body: { email }, request }) => {
+      const link = await database.transaction(async tx => {
+        await spendEmailQuota(server, tx, email, request.ip);
+        return issueLink(server, tx.db, email);
+      });
+      await deliverLink(server, link);
+      return {};
+    });
+
+    handle(describeEmailLink, async ({ body }) => {
+      const { email, invitedBy } = await findByToken(server, body.token);
+      return { email, invitedBy };
+    });
+
+    handle(verifyEmailLink, async ({ body }) => {
+      const { id } = await findLink(server, body);
+      // A refusal from here on rolls back, and the link can be used again.
+      return database.transaction(async tx => {
+        const { email, inviterId } = await consumeLink(tx, id);
+        return enrolDevice(server, tx, await admit(server, tx, email, inviterId), body.device);
+      });
+    });
+
+    handle(refreshTokens, ({ body }) => rotate(server, body.refreshToken));
+    handle(getIdentity, ({ caller }) => caller);
+  },
+};

@@ -1,0 +1,59 @@
+import type { Grant } from '@sensor-companion/core/api';
+import { limits, type PhoneDetails } from '@sensor-companion/core/model';
+import { digest, randomSecret, type Context } from '../auth/secrets';
+import { grantTo } from '../auth/tokens';
+import type { Queries, Transaction } from '../database/types';
+import { overLimit } from '../http/errors';
+import type { User } from './tables';
+
+const unnamed: PhoneDetails = { name: 'API client', platform: 'other' };
+
+export const findDevices = (db: Queries, accountId: string) =>
+  db
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .select(['devices.id', 'userId', 'name', 'platform', 'lastActiveAt'])
+    .where('accountId', '=', accountId)
+    .orderBy('lastActiveAt', 'desc')
+    .execute();
+
+/** Ends the tokens and sockets of the household's devices that `chosen` picks, and counts them. */
+export async function signOutDevices(
+  tx: Transaction,
+  accountId: string,
+  chosen: (device: { id: string; userId: string; lastActiveAt: number }) => boolean,
+): Promise<number> {
+  const devices = (await findDevices(tx.db, accountId)).filter(chosen);
+  for (const { id } of devices) {
+    await tx.db.deleteFrom('devices').where('id', '=', id).execute();
+    tx.publish(accountId, { type: 'deviceRemoved', deviceId: id });
+  }
+  return devices.length;
+}
+
+export async function enrolDevice(
+  context: Context,
+  tx: Transaction,
+  { id: userId, accountId, role, email }: User,
+  { name, platform, installationId = randomSecret() }: PhoneDetails = unnamed,
+): Promise<Grant> {
+  const now = context.clock.now();
+  const id = digest(context, 'device', userId, installationId).slice(0, 22);
+  await tx.exclusive(accountId);
+  await signOutDevices(tx, accountId, old => now - old.lastActiveAt > limits.refreshTokenMs);
+  const others = (await findDevices(tx.db, accountId)).filter(device => device.id !== id);
+  if (others.length >= limits.devicesPerAccount) {
+    throw overLimit(
+      `A household has at most ${limits.devicesPerAccount} devices. Remove one under Account and household.`,
+    );
+  }
+  const tokens = { tokenSalt: randomSecret(), generation: 0, generationUsedAt: now };
+  const fields = { name, platform, lastActiveAt: now, ...tokens };
+  await tx.db
+    .insertInto('devices')
+    .values({ id, userId, ...fields })
+    .onConflict(conflict => conflict.column('id').doUpdateSet(fields))
+    .execute();
+  tx.publish(accountId, { type: 'householdChanged' });
+  return grantTo(context, { accountId, userId, deviceId: id, role, email, ...tokens });
+}
