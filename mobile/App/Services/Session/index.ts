@@ -1,2 +1,2 @@
-export { parseServerAddress } from './serverAddress';
 export { createSessionKeeper, type Session, type SessionKeeper } from './sessionKeeper';
+export { createSignIn, type LinkOffer } from './signIn';

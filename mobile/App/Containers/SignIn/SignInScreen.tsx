@@ -1,0 +1,88 @@
+import { Email } from '@sensor-companion/core/model';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { ActionButton } from '../../Components/ActionButton';
+import { Banner } from '../../Components/Banner';
+import { EmailField } from '../../Components/EmailField';
+import { FieldError } from '../../Components/FieldError';
+import { ListRow } from '../../Components/ListRow';
+import { Notice } from '../../Components/Notice';
+import { Page } from '../../Components/Page';
+import {
+  usePasskeySignIn,
+  useRequestEmail,
+  useServerUrl,
+  useTypedEmail,
+  useWasRevoked,
+} from '../../Stores/SignIn';
+import type { ScreenProps } from '../Root/routes';
+import { ServerDialog } from './ServerDialog';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const [email, setEmail] = useTypedEmail();
+  const [emailProblem, setEmailProblem] = useState<string>();
+  const [choosingServer, setChoosingServer] = useState(false);
+  const serverUrl = useServerUrl();
+  const wasRevoked = useWasRevoked();
+  const request = useRequestEmail();
+  const passkey = usePasskeySignIn();
+
+  const withServer = (go: () => void) => () => (serverUrl ? go() : setChoosingServer(true));
+  const withEmail = (go: (checked: string) => void) =>
+    withServer(() => {
+      const checked = v.safeParse(Email, email);
+      setEmailProblem(checked.issues?.[0].message);
+      if (checked.success) {
+        go(checked.output);
+      }
+    });
+  const askForCode = (checked: string) => navigation.navigate('SignInCode', { email: checked });
+  const sendLink = withEmail(checked =>
+    request.mutate(checked, { onSuccess: () => askForCode(checked) }),
+  );
+
+  return (
+    <Page
+      title={t('common.appName')}
+      footer={
+        <ActionButton label={t('signIn.sendLink')} busy={request.isPending} onPress={sendLink} />
+      }
+    >
+      {wasRevoked && (
+        <Banner icon="logout" title={t('signIn.revokedTitle')} detail={t('signIn.revokedDetail')} />
+      )}
+      <Notice icon="access-point" title={t('signIn.welcome')} message={t('signIn.intro')} />
+      <EmailField
+        autoComplete="email"
+        value={email}
+        error={emailProblem ?? request.error?.message}
+        onSubmitEditing={sendLink}
+        onChangeText={typed => {
+          setEmail(typed);
+          setEmailProblem(undefined);
+          request.reset();
+        }}
+      />
+      {passkey.supported && (
+        <ActionButton
+          look="outlined"
+          icon="key-variant"
+          label={t('signIn.passkey.use')}
+          busy={passkey.isPending}
+          onPress={withServer(passkey.start)}
+        />
+      )}
+      <FieldError message={passkey.problem} />
+      <ActionButton look="link" label={t('signIn.haveCode')} onPress={withEmail(askForCode)} />
+      <ListRow
+        icon="server-outline"
+        title={t('signIn.server.row')}
+        detail={serverUrl || t('signIn.server.unset')}
+        onPress={() => setChoosingServer(true)}
+      />
+      {choosingServer && <ServerDialog onClose={() => setChoosingServer(false)} />}
+    </Page>
+  );
+}

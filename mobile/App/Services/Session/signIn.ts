@@ -1,0 +1,149 @@
+import {
+  describeEmailLink,
+  registerPasskey,
+  removeDevice,
+  requestEmailLink,
+  signInWithPasskey,
+  startPasskeyRegistration,
+  startPasskeySignIn,
+  verifyEmailLink,
+  type Grant,
+} from '@sensor-companion/core/api';
+import { Email, SignInCode, type PhoneDetails } from '@sensor-companion/core/model';
+import * as v from 'valibot';
+import { createObservable } from '../../Helpers/emitter';
+import type { Api } from '../Api';
+import type { Device, Passkeys } from '../Device/Device';
+import { isLoopback, parseServerAddress } from './serverAddress';
+import type { SessionKeeper } from './sessionKeeper';
+import { readSignInLink } from './signInLink';
+
+const INSTALLATION_KEY = 'installation.v1';
+const USED_LINK_KEY = 'usedLink.v1';
+
+/** A link that waits for the user's consent. */
+export interface LinkOffer {
+  token: string;
+  serverUrl: string;
+  email: string;
+  invitedBy: string | null;
+}
+
+export type OpenedLink = { offer: LinkOffer } | { problem: string };
+
+interface Dependencies {
+  api: Api;
+  sessionKeeper: SessionKeeper;
+  device: Device;
+  allowsPlainHttp: boolean;
+}
+
+/** Every way in and out. Each rejects with an error whose message is fit to show. */
+export function createSignIn({ api, sessionKeeper, device, allowsPlainHttp }: Dependencies) {
+  const { secureStore, storage } = device;
+  const openedLink = createObservable<OpenedLink | null>(null);
+  let requestedFor: string | undefined;
+
+  async function describePhone(): Promise<PhoneDetails> {
+    let installationId = await secureStore.get(INSTALLATION_KEY);
+    if (!installationId) {
+      installationId = device.newId();
+      await secureStore.set(INSTALLATION_KEY, installationId);
+    }
+    return { name: device.model, platform: device.platform, installationId };
+  }
+
+  /** Best effort: signing out must work offline too. */
+  async function tellServerGoodbye() {
+    const id = sessionKeeper.session.get()?.deviceId;
+    if (id) {
+      await api.call(removeDevice, { params: { id } }).catch(() => {});
+    }
+  }
+
+  async function enter(serverUrl: string, grant: Grant) {
+    if (sessionKeeper.session.get()?.deviceId !== grant.identity.deviceId) {
+      await tellServerGoodbye();
+    }
+    requestedFor = undefined;
+    await sessionKeeper.begin(serverUrl, grant);
+  }
+
+  async function accept({ token, serverUrl }: LinkOffer) {
+    const body = { token, device: await describePhone() };
+    const grant = await api.call(verifyEmailLink, { body }, { serverUrl });
+    await storage.setItem(USED_LINK_KEY, token).catch(() => {});
+    openedLink.set(null);
+    await enter(serverUrl, grant);
+  }
+
+  /** Anyone can send a link to their own account or server, so most links need a yes. */
+  function isExpected({ serverUrl, email, invitedBy }: LinkOffer): boolean {
+    const session = sessionKeeper.session.get();
+    if (invitedBy || serverUrl !== sessionKeeper.serverUrl.get()) {
+      return false;
+    }
+    return session ? session.email === email : requestedFor === email || isLoopback(serverUrl);
+  }
+
+  return {
+    openedLink,
+    accept,
+    dismissLink: () => openedLink.set(null),
+
+    /** Never rejects: what needs the user's attention appears in `openedLink`. */
+    async openLink(url: string) {
+      try {
+        const link = readSignInLink(url, sessionKeeper.serverUrl.get());
+        // Android hands over the launching link again when the app is reopened from Recents.
+        const isReplay = link?.token === (await storage.getItem(USED_LINK_KEY));
+        if (!link || (isReplay && sessionKeeper.session.get())) {
+          return;
+        }
+        const { token } = link;
+        const serverUrl = parseServerAddress(link.server, allowsPlainHttp);
+        const whom = await api.call(describeEmailLink, { body: { token } }, { serverUrl });
+        const offer = { token, serverUrl, ...whom };
+        return isExpected(offer) ? await accept(offer) : openedLink.set({ offer });
+      } catch (error) {
+        openedLink.set({ problem: (error as Error).message });
+      }
+    },
+
+    async chooseServer(typed: string) {
+      requestedFor = undefined;
+      await sessionKeeper.chooseServer(parseServerAddress(typed, allowsPlainHttp));
+    },
+
+    async requestEmail(typed: string) {
+      const email = v.parse(Email, typed);
+      await api.call(requestEmailLink, { body: { email } });
+      requestedFor = email;
+    },
+
+    async withCode(email: string, typed: string) {
+      const body = { email, code: v.parse(SignInCode, typed), device: await describePhone() };
+      await enter(sessionKeeper.serverUrl.get(), await api.call(verifyEmailLink, { body }));
+    },
+
+    async withPasskey() {
+      const { ceremonyId, options } = await api.call(startPasskeySignIn);
+      const answer = await device.passkeys.get(options as unknown as OptionsOf<'get'>);
+      const body = { ceremonyId, response: { ...answer }, device: await describePhone() };
+      await enter(sessionKeeper.serverUrl.get(), await api.call(signInWithPasskey, { body }));
+    },
+
+    async addPasskey() {
+      const { ceremonyId, options } = await api.call(startPasskeyRegistration);
+      const answer = await device.passkeys.create(options as unknown as OptionsOf<'create'>);
+      await api.call(registerPasskey, { body: { ceremonyId, response: { ...answer } } });
+    },
+
+    async signOut() {
+      await tellServerGoodbye();
+      await sessionKeeper.end('signedOut');
+    },
+  };
+}
+
+type OptionsOf<Call extends 'create' | 'get'> = Parameters<Passkeys[Call]>[0];
