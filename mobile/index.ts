@@ -1,5 +1,5 @@
 import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Linking } from 'react-native';
 import { name } from './app.json';
 import { App } from './App/App';
 import { defaultServerUrl } from './App/Config';
@@ -8,5 +8,8 @@ import { createRuntime } from './App/Stores/runtime';
 
 // Started here, not in a screen: the OS may launch the app in the background to deliver a reading.
 const runtime = createRuntime({ device, defaultServerUrl, allowsPlainHttp: __DEV__ });
+
+void Linking.getInitialURL().then(url => runtime.openLink(url ?? ''));
+Linking.addEventListener('url', ({ url }) => runtime.openLink(url));
 
 AppRegistry.registerComponent(name, () => () => createElement(App, { runtime }));

@@ -6,6 +6,13 @@ import { PreviewFrame } from './PreviewFrame';
 
 const runtime = createRuntime({ device, defaultServerUrl: location.origin, allowsPlainHttp: true });
 
+function takeLinkFromAddressBar() {
+  void runtime.openLink(location.href);
+  history.replaceState(null, '', location.pathname + location.search);
+}
+takeLinkFromAddressBar();
+addEventListener('hashchange', takeLinkFromAddressBar);
+
 createRoot(document.getElementById('root') as HTMLElement).render(
   <PreviewFrame simulator={null}>
     <App runtime={runtime} />

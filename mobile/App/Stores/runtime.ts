@@ -3,7 +3,7 @@ import { createObservable } from '../Helpers/emitter';
 import { createApi, createCorrectedClock } from '../Services/Api';
 import { createQueryClient, eraseOfflineCache, restoreOfflineCache } from '../Services/Cache';
 import type { Device } from '../Services/Device/Device';
-import { createSessionKeeper } from '../Services/Session';
+import { createSessionKeeper, createSignIn } from '../Services/Session';
 import { startHousehold, type Household } from './household';
 import { createStore } from './store';
 
@@ -20,7 +20,7 @@ export interface Platform {
 }
 
 function createFoundation(platform: Platform) {
-  const { device, defaultServerUrl } = platform;
+  const { device, defaultServerUrl, allowsPlainHttp } = platform;
   const { storage, secureStore } = device;
   const clock = createCorrectedClock(platform.clock ?? systemClock, storage);
   const sessionKeeper = createSessionKeeper({ storage, secureStore, defaultServerUrl });
@@ -33,6 +33,7 @@ function createFoundation(platform: Platform) {
     clock,
     sessionKeeper,
     api,
+    signIn: createSignIn({ api, sessionKeeper, device, allowsPlainHttp }),
     queryClient: createQueryClient(),
     store: createStore(),
   };
@@ -90,6 +91,8 @@ export function createRuntime(platform: Platform) {
     household,
     /** Resolves once `household` has caught up with the session. */
     settled: () => settled,
+    /** Takes an address that the app was opened with. */
+    openLink: (url: string) => settled.then(() => foundation.signIn.openLink(url)),
     stop() {
       stopped = true;
       stops.forEach(stop => stop());

@@ -6,6 +6,14 @@ import type { Queries, Transaction } from '../database/types';
 import { overLimit } from '../http/errors';
 import type { User } from './tables';
 
+declare module '../database/accountEvents' {
+  interface AccountEvents {
+    deviceRemoved: { deviceId: string };
+    /** Its members, devices or invitations. */
+    householdChanged: Record<never, never>;
+  }
+}
+
 const unnamed: PhoneDetails = { name: 'API client', platform: 'other' };
 
 export const findDevices = (db: Queries, accountId: string) =>

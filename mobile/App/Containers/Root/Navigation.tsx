@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useIsSignedIn } from '../../Stores/RuntimeProvider';
 import { useIsDark, usePalette } from '../../Theme';
+import { LinkDialog } from '../SignIn/LinkDialog';
 import { SignedInStack, SignedOutStack } from './Stacks';
 
 const keepDocumentTitle = { enabled: false };
@@ -17,6 +18,7 @@ export function Navigation() {
   return (
     <NavigationContainer theme={theme} documentTitle={keepDocumentTitle}>
       {signedIn ? <SignedInStack /> : <SignedOutStack />}
+      <LinkDialog />
     </NavigationContainer>
   );
 }

@@ -1,13 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { DashboardScreen } from '../Dashboard/DashboardScreen';
 import { HomeScreen } from '../Home/HomeScreen';
+import { CodeScreen } from '../SignIn/CodeScreen';
+import { SignInScreen } from '../SignIn/SignInScreen';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
 const screenOptions = { headerShown: false };
 
 export function SignedOutStack() {
-  return null;
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignInCode" component={CodeScreen} />
+    </Stack.Navigator>
+  );
 }
 
 export function SignedInStack() {

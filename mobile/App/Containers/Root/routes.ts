@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type Routes = {
   SignIn: undefined;
+  SignInCode: { email: string };
   Home: undefined;
   AddSensor: undefined;
   Dashboard: { sensorId: string };

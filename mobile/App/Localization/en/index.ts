@@ -5,6 +5,7 @@ import device from './device.json';
 import home from './home.json';
 import preview from './preview.json';
 import sensorTypes from './sensorTypes.json';
+import signIn from './signIn.json';
 
 export const en = {
   common,
@@ -14,4 +15,5 @@ export const en = {
   home,
   preview,
   sensorTypes,
+  signIn,
 };

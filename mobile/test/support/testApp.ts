@@ -1,0 +1,36 @@
+import { onTestFinished } from 'vitest';
+import { signInDirectly } from '../../../server/src/auth/operator';
+import { createRuntime } from '../../App/Stores/runtime';
+import { createMemoryDevice } from './memoryDevice';
+
+/**
+ * The app without its screens, against a test server and on its clock, until the test ends. To
+ * restart an app, `stop()` it and pass its `device` on. Other options become platform parts.
+ */
+export async function startApp(server, { clock = server.clock, ...platform } = {}) {
+  const runtime = createRuntime({
+    device: createMemoryDevice({ clock }),
+    defaultServerUrl: server.url,
+    allowsPlainHttp: true,
+    clock,
+    ...platform,
+  });
+  onTestFinished(() => runtime.stop());
+  await runtime.settled();
+  return runtime;
+}
+
+/** Signs the app in as one more device of that address, and gives its household with its sensors. */
+export async function signAppIn(runtime, server, email = 'owner@example.org') {
+  await runtime.sessionKeeper.begin(server.url, await signInDirectly(server, email));
+  await runtime.settled();
+  const household = runtime.household.get();
+  await household.sensors.refresh();
+  return household;
+}
+
+/** Both at once: gives `{runtime, household, device}`. */
+export async function startSignedInApp(server, { email = undefined, ...platform } = {}) {
+  const runtime = await startApp(server, platform);
+  return { runtime, device: runtime.device, household: await signAppIn(runtime, server, email) };
+}
