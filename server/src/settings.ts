@@ -22,6 +22,10 @@ export interface Settings {
   /** Addresses of the reverse proxies whose X-Forwarded-For is believed. */
   trustProxy?: string;
   logLevel: string;
+  /** The builds of the phone app that may use this domain's passkeys. */
+  phoneApps?: { appleAppIds: string[]; androidPackage?: string; androidFingerprints: string[] };
+  /** Replaces the usual burst of requests that one device is allowed. */
+  requestBurst?: number;
   /** The built browser preview. It holds the simulator, so only the demo and tests serve it. */
   previewDir?: string;
 }
@@ -33,6 +37,12 @@ const urlOf = (scheme: RegExp, example: string) => {
   const message = `must be an address such as ${example}`;
   return v.optional(v.pipe(v.string(), v.url(message), v.regex(scheme, message)));
 };
+const listOf = (item: RegExp, message: string) =>
+  v.pipe(
+    v.optional(v.string(), ''),
+    v.transform(text => text.split(/[\s,]+/).filter(Boolean)),
+    v.everyItem(entry => item.test(entry), message),
+  );
 const portMessage = 'must be a whole number from 0 to 65535';
 
 const Environment = v.object({
@@ -52,6 +62,18 @@ const Environment = v.object({
   TLS_CERT: v.optional(v.string()),
   TLS_KEY: v.optional(v.string()),
   TRUST_PROXY: v.optional(v.string()),
+  APPLE_APP_IDS: listOf(
+    /^\w{10}\.[\w.-]+$/,
+    'must list ids such as ABCDE12345.app.sensorcompanion',
+  ),
+  ANDROID_PACKAGE: v.optional(v.string()),
+  ANDROID_FINGERPRINTS: v.pipe(
+    listOf(
+      /^([\da-f]{2}:){31}[\da-f]{2}$/i,
+      'must list SHA-256 fingerprints as keytool prints them',
+    ),
+    v.mapItems(fingerprint => fingerprint.toUpperCase()),
+  ),
   LOG_LEVEL: v.pipe(
     v.optional(v.string(), 'info'),
     v.toLowerCase(),
@@ -137,5 +159,10 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     tls: readTls(env),
     trustProxy: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL,
+    phoneApps: {
+      appleAppIds: env.APPLE_APP_IDS,
+      androidPackage: env.ANDROID_PACKAGE,
+      androidFingerprints: env.ANDROID_FINGERPRINTS,
+    },
   };
 }

@@ -10,11 +10,19 @@ const quotas = [
 ] as const;
 
 /** Counts one email against the hourly limits, or refuses with 429. */
-export async function spendEmailQuota(context: Context, tx: Transaction, email: string, ip: string) {
+export async function spendEmailQuota(
+  context: Context,
+  tx: Transaction,
+  email: string,
+  ip: string,
+) {
   const now = context.clock.now();
   const row = { recipient: digest(context, email), clientAddress: digest(context, ip), at: now };
   await tx.exclusive('sentEmails');
-  await tx.db.deleteFrom('sentEmails').where('at', '<=', now - HOUR).execute();
+  await tx.db
+    .deleteFrom('sentEmails')
+    .where('at', '<=', now - HOUR)
+    .execute();
   for (const { column, most, whose } of quotas) {
     const blocking = await tx.db
       .selectFrom('sentEmails')

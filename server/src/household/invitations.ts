@@ -33,7 +33,12 @@ export async function deleteInvitation(tx: Transaction, accountId: string, id: s
 }
 
 /** The reply is the same whether or not the address has an account elsewhere. */
-export async function invite(server: Server, caller: Caller, email: string, ip: string): Promise<Invitation> {
+export async function invite(
+  server: Server,
+  caller: Caller,
+  email: string,
+  ip: string,
+): Promise<Invitation> {
   const { database, clock } = server;
   const { accountId } = caller;
   const link = await database.transaction(async tx => {

@@ -32,7 +32,13 @@ export async function eraseAccount({ hooks }: Server, tx: Transaction, accountId
 }
 
 async function foundHousehold({ db }: Transaction, email: string, createdAt: number) {
-  const owner: User = { id: randomUUID(), accountId: randomUUID(), email, role: 'owner', createdAt };
+  const owner: User = {
+    id: randomUUID(),
+    accountId: randomUUID(),
+    email,
+    role: 'owner',
+    createdAt,
+  };
   await db
     .insertInto('accounts')
     .values({ id: owner.accountId, ownerUserId: owner.id, createdAt })

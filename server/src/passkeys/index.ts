@@ -127,7 +127,11 @@ function serveSignIn(server: Server) {
         throw badPasskey();
       }
       const { newCounter } = result.authenticationInfo;
-      await tx.db.updateTable('passkeys').set({ counter: newCounter }).where('id', '=', id).execute();
+      await tx.db
+        .updateTable('passkeys')
+        .set({ counter: newCounter })
+        .where('id', '=', id)
+        .execute();
       return enrolDevice(server, tx, user, body.device);
     });
   });

@@ -35,7 +35,11 @@ export async function openCeremony(
 }
 
 /** Gives the challenge once, so that an answer cannot be played again. */
-export async function closeCeremony({ database, clock }: Context, id: string, userId: string | null) {
+export async function closeCeremony(
+  { database, clock }: Context,
+  id: string,
+  userId: string | null,
+) {
   const ceremony = await database.db
     .deleteFrom('passkeyCeremonies')
     .where('id', '=', id)
