@@ -1,4 +1,7 @@
 import { createManualClock } from '../../../core/test/support/manualClock';
+import { authFeature } from '../../src/auth';
+import { householdFeature } from '../../src/household';
+import { passkeysFeature } from '../../src/passkeys';
 import { startServer } from '../../src/server';
 import { createClient } from './client';
 import { createTestDatabase } from './database';
@@ -19,7 +22,7 @@ export async function startTestServer({
   const server = await startServer({
     clock,
     print: line => printed.push(line),
-    extraFeatures: [feature, ...extraFeatures],
+    extraFeatures: [householdFeature, authFeature, passkeysFeature, feature, ...extraFeatures],
     settings: {
       host: '127.0.0.1',
       port: 0,
