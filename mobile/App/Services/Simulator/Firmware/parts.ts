@@ -1,0 +1,116 @@
+import { hex, utf8 } from '@scure/base';
+import {
+  alertLevel,
+  bytesLE,
+  concatBytes,
+  gatt,
+  reversed,
+  uintLE,
+  type Characteristic,
+} from '@sensor-companion/core/protocols';
+import { SECOND } from '@sensor-companion/core/time';
+import type { Attribute, Hardware, Peer } from '../Hardware';
+
+const RING_MS = 30 * SECOND;
+const FRAMES_PER_BURST = 60;
+const BURST_GAP_MS = 40;
+
+export const bytes = (...parts: (number | Uint8Array)[]): Uint8Array =>
+  concatBytes(...parts.map(part => (typeof part === 'number' ? Uint8Array.of(part) : part)));
+
+const element = (type: number, data: Uint8Array) => bytes(data.length + 1, type, data);
+const uuid128 = (uuid: string) => reversed(hex.decode(uuid.replaceAll('-', '')));
+
+export const elements = {
+  flags: element(0x01, bytes(0x06)),
+  name: (name: string) => element(0x09, utf8.decode(name)),
+  services: (...uuids: number[]) => element(0x03, bytes(...uuids.map(uuid => bytesLE(uuid, 2)))),
+  service128: (uuid: string) => element(0x07, uuid128(uuid)),
+  serviceData: (uuid: number, data: Uint8Array) => element(0x16, bytes(bytesLE(uuid, 2), data)),
+  serviceData128: (uuid: string, data: Uint8Array) => element(0x21, bytes(uuid128(uuid), data)),
+  manufacturer: (company: number, data: Uint8Array) =>
+    element(0xff, bytes(bytesLE(company, 2), data)),
+};
+
+/** Rises with time, as well as with each event. */
+export function packetNumber(hardware: Hardware, periodMs: number | null): number {
+  const { counter, startedAt } = hardware.get();
+  return counter + (periodMs ? Math.floor((hardware.clock.now() - startedAt) / periodMs) : 0);
+}
+
+export function announce(hardware: Hardware): void {
+  hardware.update({ counter: hardware.get().counter + 1 });
+  hardware.burst();
+}
+
+export const temperatureNow = (hardware: Hardware) => hardware.temperatureAt(hardware.clock.now());
+
+export const hundredths = (celsius: number | null): Uint8Array =>
+  bytesLE(celsius === null ? 0x8000 : celsius * 100, 2);
+
+export const text = (characteristic: Characteristic, value: string): Attribute => ({
+  characteristic,
+  read: () => utf8.decode(value),
+});
+
+export function batteryService(hardware: Hardware) {
+  const read = () => bytes(hardware.get().batteryPct);
+  return {
+    attribute: { characteristic: gatt.battery, read, notifies: true } satisfies Attribute,
+    onBattery: () => hardware.peer()?.notify(gatt.battery, read()),
+  };
+}
+
+export const intervalAttribute = (hardware: Hardware, characteristic: Characteristic) =>
+  ({
+    characteristic,
+    read: () => bytesLE(hardware.get().intervalSec, 2),
+    write: value => hardware.update({ intervalSec: Math.max(1, uintLE(value, 0, 2)) }),
+  }) satisfies Attribute;
+
+export const soundAttribute = (hardware: Hardware, characteristic: Characteristic): Attribute => ({
+  characteristic,
+  read: () => bytes(Number(hardware.get().sound)),
+  write: ([level]) => hardware.update({ sound: Boolean(level) }),
+});
+
+export function immediateAlert(hardware: Hardware, peer: Peer): Attribute {
+  let stopRinging = () => {};
+  return {
+    characteristic: gatt.immediateAlert,
+    withoutResponse: true,
+    write([level = alertLevel.off]) {
+      stopRinging();
+      hardware.update({ alertLevel: level, beeps: hardware.get().beeps + Math.sign(level) });
+      if (level !== alertLevel.off) {
+        stopRinging = peer.clock.after(RING_MS, () =>
+          hardware.update({ alertLevel: alertLevel.off }),
+        );
+      }
+    },
+  };
+}
+
+/** Sends a log at about the pace of a real link, and plays the faults that strike it halfway. */
+export function streamLog(
+  hardware: Hardware,
+  peer: Peer,
+  { characteristic, frames }: { characteristic: Characteristic; frames: Uint8Array[] },
+): void {
+  const halfway = frames.length > 2 ? frames.length >> 1 : -1;
+  function sendFrom(start: number) {
+    for (const [offset, frame] of frames.slice(start, start + FRAMES_PER_BURST).entries()) {
+      const isHalfway = start + offset === halfway;
+      if (isHalfway && hardware.strikes('logBreaks')) {
+        return peer.drop();
+      }
+      if (!(isHalfway && hardware.strikes('logLosesFrame'))) {
+        peer.notify(characteristic, frame);
+      }
+    }
+    if (start + FRAMES_PER_BURST < frames.length) {
+      peer.clock.after(BURST_GAP_MS, () => sendFrom(start + FRAMES_PER_BURST));
+    }
+  }
+  peer.clock.after(BURST_GAP_MS, () => sendFrom(0));
+}

@@ -1,0 +1,137 @@
+import {
+  bytesBE,
+  gatt,
+  macBytes,
+  RUUVI_COMPANY,
+  RUUVI_MOVEMENT_MODULUS,
+  RUUVI_SEQUENCE_MODULUS,
+  ruuviUart,
+  uintBE,
+} from '@sensor-companion/core/protocols';
+import { DAY, every, MINUTE, SECOND } from '@sensor-companion/core/time';
+import type { Firmware, Hardware, Peer } from '../Hardware';
+import { announce, bytes, elements, packetNumber, streamLog, temperatureNow, text } from './parts';
+
+const ADVERTISE_MS = 1285;
+const MEASURE_MS = 2 * ADVERTISE_MS;
+const LOG_EVERY_MS = 5 * MINUTE;
+const LOG_HOLDS_MS = 10 * DAY;
+const SUBSCRIBE_WITHIN_MS = 12 * SECOND;
+
+// What the app has no use for keeps the values of the format's published example.
+const pressure = bytesBE(100_044 - 50_000, 2);
+const acceleration = bytes(bytesBE(4, 2), bytesBE(-4, 2), bytesBE(1036, 2));
+
+function millivolts(hardware: Hardware) {
+  const aboveDue = hardware.get().batteryPct - 15;
+  const sag = Math.min(500, Math.max(0, -(temperatureNow(hardware) ?? 0) * 25));
+  return Math.max(1600, Math.ceil(2500 + (aboveDue * 1000) / (aboveDue > 0 ? 170 : 30) - sag));
+}
+
+function heartbeat(hardware: Hardware) {
+  const celsius = temperatureNow(hardware);
+  return bytes(
+    0x05,
+    bytesBE(celsius === null ? 0x8000 : celsius * 200, 2),
+    bytesBE(53.49 * 400, 2),
+    pressure,
+    acceleration,
+    bytesBE(((millivolts(hardware) - 1600) << 5) | 22, 2),
+    hardware.get().movements % RUUVI_MOVEMENT_MODULUS,
+    bytesBE(packetNumber(hardware, MEASURE_MS) % RUUVI_SEQUENCE_MODULUS, 2),
+  );
+}
+
+function answerLogRequest(hardware: Hardware, peer: Peer, request: Uint8Array) {
+  const [endpoint = 0, , operation] = request;
+  const [toldNow, start] = [uintBE(request, 3, 4), uintBE(request, 7, 4)];
+  if (operation !== 0x11 || start >= toldNow) {
+    return;
+  }
+  const now = hardware.clock.now();
+  const { logFrom } = hardware.get();
+  const frame = (op: number, seconds: number, value: number) =>
+    bytes(endpoint, 0x30, op, bytesBE(seconds, 4), bytesBE(value, 4));
+  let frames = [];
+  const overwritten = Math.max(0, Math.ceil((now - LOG_HOLDS_MS - logFrom) / LOG_EVERY_MS));
+  for (let at = logFrom + overwritten * LOG_EVERY_MS; at < now; at += LOG_EVERY_MS) {
+    // It knows only how old a record is, so the same one can be dated a second differently.
+    const seconds = toldNow - Math.floor((now - at) / SECOND);
+    const celsius = hardware.temperatureAt(at);
+    if (seconds >= start && celsius !== null) {
+      frames.push(frame(0x10, seconds, celsius * 100));
+    }
+  }
+  const timesOut = hardware.strikes('logTimesOut');
+  frames = [
+    ...frames.slice(0, timesOut ? frames.length >> 1 : undefined),
+    frame(timesOut ? 0xf0 : 0x10, -1, -1),
+  ];
+  streamLog(hardware, peer, { characteristic: ruuviUart.fromTag, frames });
+}
+
+export function ruuviTag(hardware: Hardware): Firmware {
+  const beat = () => hardware.peer()?.notify(ruuviUart.fromTag, heartbeat(hardware));
+  function measure() {
+    announce(hardware);
+    beat();
+  }
+  function onMove() {
+    hardware.update({ movements: hardware.get().movements + 1 });
+    measure();
+  }
+  return {
+    everyMs: ADVERTISE_MS,
+    advertisesWhileHeld: true,
+    advertisement() {
+      const { mac } = hardware.get();
+      return bytes(
+        elements.flags,
+        elements.manufacturer(RUUVI_COMPANY, bytes(heartbeat(hardware), macBytes(mac))),
+        elements.service128(ruuviUart.fromTag.service),
+        elements.name(`Ruuvi ${mac.slice(-5).replace(':', '')}`),
+      );
+    },
+    serve(peer) {
+      every(peer.clock, MEASURE_MS, beat);
+      peer.clock.after(
+        SUBSCRIBE_WITHIN_MS,
+        () => peer.isSubscribed(ruuviUart.fromTag) || peer.drop(),
+      );
+      return [
+        text(gatt.firmware, 'Ruuvi FW v3.31.1'),
+        { characteristic: ruuviUart.fromTag, notifies: true },
+        {
+          characteristic: ruuviUart.toTag,
+          write: request => answerLogRequest(hardware, peer, request),
+        },
+      ];
+    },
+    // Its button sends nothing, but pressing it shakes the tag.
+    onPress: onMove,
+    onMove,
+    onTemperature: measure,
+    onBattery: measure,
+  };
+}
+
+/** The firmware of format 3, which takes no connection. */
+export const oldRuuviTag = (hardware: Hardware): Firmware => ({
+  everyMs: SECOND,
+  advertisement() {
+    const celsius = temperatureNow(hardware) ?? 0;
+    const size = Math.round(Math.abs(celsius) * 100);
+    const temperature = bytes(Math.floor(size / 100) | (celsius < 0 ? 0x80 : 0), size % 100);
+    const data = bytes(
+      0x03,
+      82,
+      temperature,
+      pressure,
+      acceleration,
+      bytesBE(millivolts(hardware), 2),
+    );
+    return bytes(elements.flags, elements.manufacturer(RUUVI_COMPANY, data));
+  },
+  onTemperature: hardware.burst,
+  onBattery: hardware.burst,
+});
