@@ -27,6 +27,8 @@ export const createHooks = () => ({
   sensorAdded: new Hook<{ sensor: StoredSensor; caller: Caller }>(),
   /** Only rows that are new, oldest first. `sensor.latest` is still as it was before them. */
   readingsStored: new Hook<{ sensor: StoredSensor; samples: Sample[]; caller: Caller }>(),
+  /** Its `state`, `listenedSince`, `eventOnly` or `lastSeenAt` changed by a phone's report. */
+  contactChanged: new Hook<{ sensor: StoredSensor }>(),
   accountRemoved: new Hook<{ accountId: string }>(),
 });
 

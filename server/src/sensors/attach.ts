@@ -57,6 +57,8 @@ export function attachSensor(
       type,
       createdAt: clock.now(),
       settings: checked.settings,
+      listenedSince: null,
+      eventOnly: 0,
       latest: {},
       ruleStates: {},
       deadlineAt: null,

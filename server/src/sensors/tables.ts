@@ -19,6 +19,8 @@ declare module '../database/types' {
       batteryPct: number | null;
       lastSeenAt: number | null;
       state: SensorState;
+      listenedSince: number | null;
+      eventOnly: number;
       createdAt: number;
       settings: string;
       latest: string;
@@ -47,6 +49,8 @@ export const createSensorTables: Migration = async (db, engine) => {
     .addColumn('batteryPct', 'integer')
     .addColumn('lastSeenAt', 'bigint')
     .addColumn('state', 'text', required)
+    .addColumn('listenedSince', 'bigint')
+    .addColumn('eventOnly', 'integer', required)
     .addColumn('createdAt', 'bigint', required)
     .addColumn('settings', 'text', required)
     .addColumn('latest', 'text', required)

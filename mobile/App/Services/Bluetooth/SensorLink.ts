@@ -25,6 +25,9 @@ export class LinkError extends Error {
   }
 }
 
+export const failureOf = (error: unknown): LinkFailure =>
+  error instanceof LinkError ? error.reason : 'failed';
+
 export interface Sighting {
   /** This phone's own id for the device: a MAC on Android, an opaque UUID on iOS. */
   localId: string;
@@ -40,6 +43,9 @@ export interface ScanOptions {
   mode: 'eager' | 'steady' | 'background';
   /** A scan in the background must name what it looks for. */
   serviceUuids: string[];
+  /** Only Android's screen-off scan can filter by these two. */
+  serviceDataUuids: string[];
+  companyIds: number[];
 }
 
 export interface Connection {
