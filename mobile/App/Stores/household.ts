@@ -3,6 +3,7 @@ import type { Stop } from '@sensor-companion/core/time';
 import { createEmitter } from '../Helpers/emitter';
 import { startReconnection } from '../Services/Api';
 import { startSavingOfflineCache, startSensorCache } from '../Services/Cache';
+import { openQueue, startUploader } from '../Services/Queue';
 import type { Session } from '../Services/Session';
 import type { Foundation } from './runtime';
 
@@ -23,11 +24,16 @@ export function startHousehold(runtime: Foundation, session: Session) {
   const sensors = own(startSensorCache(api, queryClient));
   const readings = createEmitter<SensorSample>();
   own(readings.subscribe(sensors.hear));
+  const queue = openQueue(runtime.device, session.accountId);
+  const uploader = own(startUploader({ api, clock, queue, readings }));
+  void queue.recent().then(samples => samples.forEach(sensors.hear));
 
   return {
     session,
     sensors,
     readings,
+    queue,
+    uploader,
     stop: () => stops.splice(0).forEach(stop => stop()),
   };
 }

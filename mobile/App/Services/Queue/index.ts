@@ -1,0 +1,2 @@
+export { openQueue, type Queue } from './queue';
+export { startUploader } from './uploader';
