@@ -1,7 +1,6 @@
+import type { Side } from '../sensorTypes';
 import { SECOND, type TimeRange } from '../time';
 import { holdUntilEnd, holdUntilNext, type Summary } from './summary';
-
-export type Side = 'low' | 'high';
 
 /** Consecutive readings beyond one limit. A gap ends it. */
 export interface Excursion extends TimeRange {

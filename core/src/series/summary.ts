@@ -1,5 +1,5 @@
 import type { Sample } from '../model';
-import { MINUTE, SECOND } from '../time';
+import { gapAfterMs, SECOND } from '../time';
 
 /** All that a chart needs of a reading. */
 export type Point = Pick<Sample, 'at' | 'value' | 'intervalSec'>;
@@ -24,11 +24,11 @@ export interface Summary {
   gaps: number;
 }
 
-export const SHORTEST_GAP_MS = 5 * MINUTE;
+const SHORTEST_GAP_MS = gapAfterMs(0);
 
-/** A silence longer than both 1.5 intervals and 5 minutes. Events and states have no interval. */
+/** After a reading without an interval, such as an event, no silence is a gap. */
 export const isGap = (silenceMs: number, intervalSec = 0): boolean =>
-  silenceMs > SHORTEST_GAP_MS && intervalSec > 0 && silenceMs > 1.5 * intervalSec * SECOND;
+  silenceMs > SHORTEST_GAP_MS && intervalSec > 0 && silenceMs > gapAfterMs(intervalSec);
 
 /** A reading stands until the next one or, where a gap follows, for its interval. */
 export const holdUntilNext = (run: Summary, nextAt: number): number =>

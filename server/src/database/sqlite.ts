@@ -2,6 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, type Dialect } from 'kysely';
 
 const CACHED_STATEMENTS = 500;
+const LONGEST_CACHED_SQL = 2000;
 
 // SQLite can roll back schema changes, so a crash during a migration leaves nothing half made.
 class TransactionalAdapter extends SqliteAdapter {
@@ -24,6 +25,9 @@ export function sqliteDialect(file: string): Dialect {
 
   const statements = new Map<string, Sqlite.Statement>();
   const prepare = (sql: string) => {
+    if (sql.length > LONGEST_CACHED_SQL) {
+      return connection.prepare(sql);
+    }
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size === CACHED_STATEMENTS) {

@@ -41,12 +41,17 @@ export function parseOrRefuse<Output>(
   return parsed.output;
 }
 
+const POSTGRES_BAD_CHARACTER = '22021';
+
 function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) {
     return error;
   }
   if (error instanceof v.ValiError) {
     return invalid(error.message, v.getDotPath(error.issues[0]) ?? undefined);
+  }
+  if (error.code === POSTGRES_BAD_CHARACTER) {
+    return invalid('Text cannot hold a NUL character.');
   }
   const status = error.statusCode ?? 500;
   if (status === 413) {

@@ -52,9 +52,11 @@ export const toWireSensor = (sensor: StoredSensor): Sensor => ({
 const ofAccount = (db: Queries, accountId: string) =>
   db.selectFrom('sensors').selectAll().where('accountId', '=', accountId).orderBy('key');
 
+export const NO_SUCH_SENSOR = 'This household has no such sensor.';
+
 function found(sensor: StoredSensor | undefined): StoredSensor {
   if (!sensor) {
-    throw notFound('This household has no such sensor.');
+    throw notFound(NO_SUCH_SENSOR);
   }
   return sensor;
 }

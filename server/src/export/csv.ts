@@ -1,0 +1,47 @@
+import {
+  presenceValue,
+  pressValue,
+  sleepPhaseValue,
+  type ReadingKind,
+  type Sample,
+} from '@sensor-companion/core/model';
+import { isoWriter, offsetReader } from '@sensor-companion/core/time';
+import {
+  displayedTemperature,
+  unitSymbol,
+  type TemperatureUnit,
+} from '@sensor-companion/core/units';
+
+// Without the byte order mark, Excel misreads the degree sign.
+export const CSV_HEADER = '\uFEFFtime,kind,value,unit,raw\r\n';
+
+const namedValues: Partial<Record<ReadingKind, Record<string, number>>> = {
+  press: pressValue,
+  sleepPhase: sleepPhaseValue,
+  presence: presenceValue,
+};
+
+interface CsvOptions {
+  timeZone: string;
+  unit: TemperatureUnit;
+  calibrationOffset: number;
+}
+
+/** No cell holds a user's text, so none needs quoting and none can become a formula. */
+export function csvWriter({ timeZone, unit, calibrationOffset }: CsvOptions) {
+  const writeTime = isoWriter(offsetReader(timeZone));
+  const valueAndUnit = ({ kind, value }: Sample) => {
+    if (kind === 'temperature') {
+      return `${displayedTemperature(value, calibrationOffset, unit).toFixed(1)},${unitSymbol[unit]}`;
+    }
+    const name = Object.entries(namedValues[kind] ?? {}).find(([, code]) => code === value)?.[0];
+    return `${name ?? value},${kind === 'battery' ? '%' : ''}`;
+  };
+  return (samples: Sample[]): string => {
+    let text = '';
+    for (const sample of samples) {
+      text += `${writeTime(sample.at)},${sample.kind},${valueAndUnit(sample)},${sample.value}\r\n`;
+    }
+    return text;
+  };
+}

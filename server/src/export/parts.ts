@@ -1,0 +1,54 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { limits, type Sample } from '@sensor-companion/core/model';
+import { DAY, type TimeRange } from '@sensor-companion/core/time';
+import { readPage, type Position } from '../readings/pages';
+import type { Track } from '../readings/track';
+import { walk } from '../rollups/walk';
+
+const PAGE_ROWS = 2500;
+
+/** Counts from the rollups, so that a late part is found without reading the parts before it. */
+export async function planParts(tracks: Track[], range: TimeRange) {
+  const rowsByDay = new Map<number, number>();
+  let rows = 0;
+  for (const track of tracks) {
+    await walk(
+      track,
+      range,
+      () => false,
+      ({ firstAt, count }) => {
+        const day = Math.floor(firstAt / DAY) * DAY;
+        rowsByDay.set(day, (rowsByDay.get(day) ?? 0) + count);
+        rows += count;
+      },
+    );
+  }
+
+  const rowsIn = (part: number) =>
+    Math.min(limits.exportPartRows, rows - (part - 1) * limits.exportPartRows);
+
+  async function* read(part: number): AsyncGenerator<Sample[]> {
+    let skip = (part - 1) * limits.exportPartRows;
+    let start: Position | undefined;
+    for (const [day, count] of [...rowsByDay].sort(([a], [b]) => a - b)) {
+      if (skip < count) {
+        start = { at: day, code: 0 };
+        break;
+      }
+      skip -= count;
+    }
+    for (let left = skip + rowsIn(part); left > 0; await letOthersRun()) {
+      if (!start) {
+        // A failed download is better than a short file that looks whole.
+        throw new Error('The readings were removed during their export.');
+      }
+      const page = await readPage(tracks, range, { start, limit: Math.min(PAGE_ROWS, left) });
+      yield page.samples.slice(skip);
+      skip = Math.max(0, skip - page.samples.length);
+      left -= page.samples.length;
+      start = page.next;
+    }
+  }
+
+  return { rows, parts: Math.max(1, Math.ceil(rows / limits.exportPartRows)), rowsIn, read };
+}

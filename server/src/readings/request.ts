@@ -1,0 +1,17 @@
+import type { TimeRange } from '@sensor-companion/core/time';
+import { invalid } from '../http/errors';
+import type { Caller } from '../http/handle';
+import { getSensor } from '../sensors/store';
+import type { Source } from './track';
+
+/** The sensor that a history route asks about, once the range and the household are checked. */
+export function sensorInRange(
+  { db }: Source,
+  caller: Caller,
+  { sensorId, from, to }: TimeRange & { sensorId: string },
+) {
+  if (to <= from) {
+    throw invalid('The range must end after it starts.', 'to');
+  }
+  return getSensor(db, caller.accountId, sensorId);
+}

@@ -1,0 +1,38 @@
+import type { ReadingKind } from '@sensor-companion/core/model';
+import type { Database } from '../database/types';
+import type { StoredSensor } from '../sensors/store';
+
+/** Stored in every row, so a code is never changed or reused. */
+const kindCodes: Record<ReadingKind, number> = {
+  temperature: 0,
+  battery: 1,
+  motion: 2,
+  sleepPhase: 3,
+  press: 4,
+  dose: 5,
+  presence: 6,
+};
+
+/** One sensor's readings of one kind, and the database or transaction to reach them through. */
+export interface Track extends Source {
+  sensorKey: number;
+  kind: ReadingKind;
+  code: number;
+}
+
+export type Source = Pick<Database, 'db' | 'engine'>;
+
+export const trackOf = (
+  { db, engine }: Source,
+  sensor: Pick<StoredSensor, 'key'>,
+  kind: ReadingKind,
+): Track => ({ db, engine, sensorKey: sensor.key, kind, code: kindCodes[kind] });
+
+/** The track of `kind`, or else every track that holds a reading. */
+export const tracksOf = (source: Source, sensor: StoredSensor, kind?: ReadingKind): Track[] =>
+  (kind ? [kind] : (Object.keys(sensor.latest) as ReadingKind[]))
+    .map(held => trackOf(source, sensor, held))
+    .sort((a, b) => a.code - b.code);
+
+export const toThousandths = (value: number) => Math.round(value * 1000);
+export const fromThousandths = (thousandths: number) => thousandths / 1000;

@@ -1,0 +1,40 @@
+import { getExcursions, getSeries } from '@sensor-companion/core/api';
+import { sideBroken } from '@sensor-companion/core/sensorTypes';
+import { createExcursionCounter, toWireSeries } from '@sensor-companion/core/series';
+import { toIso } from '@sensor-companion/core/time';
+import type { Feature } from '../feature';
+import { invalid } from '../http/errors';
+import { sensorInRange } from '../readings/request';
+import { trackOf } from '../readings/track';
+import { walk } from '../rollups/walk';
+import { readSeries } from './read';
+
+export const seriesFeature: Feature = {
+  register({ handle, database }) {
+    handle(getSeries, async ({ caller, query }) => {
+      const sensor = await sensorInRange(database, caller, query);
+      const { kind, from, to, points, timeZone, minStepMs } = query;
+      const request = { kind, from, to, points, timeZone, minStepMs };
+      return toWireSeries(await readSeries(trackOf(database, sensor, kind), request));
+    });
+
+    handle(getExcursions, async ({ caller, query }) => {
+      const sensor = await sensorInRange(database, caller, query);
+      const { low = null, high = null, thresholdUnit } = query;
+      if (low !== null && high !== null && low >= high) {
+        throw invalid('The low limit must be below the high limit.', 'low');
+      }
+      const rule = { thresholdLow: low, thresholdHigh: high, thresholdUnit };
+      const counter = createExcursionCounter(
+        raw => sideBroken(raw, sensor.settings.calibrationOffset, rule),
+        query.limit,
+      );
+      await walk(trackOf(database, sensor, 'temperature'), query, counter.isMixed, counter.add);
+      const { excursions, ...totals } = counter.finish(query.to);
+      return {
+        ...totals,
+        excursions: excursions.map(one => ({ ...one, from: toIso(one.from), to: toIso(one.to) })),
+      };
+    });
+  },
+};
