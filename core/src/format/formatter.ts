@@ -10,6 +10,7 @@ export interface Reader {
 
 const dateStyles = {
   time: { hour: 'numeric', minute: '2-digit' },
+  hour: { hour: 'numeric' },
   timeWithSeconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   weekday: { weekday: 'short' },
   weekdayTime: { weekday: 'short', hour: 'numeric', minute: '2-digit' },

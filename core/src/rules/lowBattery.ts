@@ -1,11 +1,11 @@
 import type { Rule } from './rule';
 
-const LOW_PCT = 15;
+export const LOW_BATTERY_PCT = 15;
 /** Well above the limit, because a coin cell's level rises and falls with the temperature. */
 const REARM_PCT = 25;
 
 export const isBatteryLow = (batteryPct: number | null): boolean =>
-  batteryPct !== null && batteryPct <= LOW_PCT;
+  batteryPct !== null && batteryPct <= LOW_BATTERY_PCT;
 
 export const lowBatteryRule: Rule<{ low: boolean }> = {
   event: 'lowBattery',

@@ -15,6 +15,8 @@ export const lightPalette = {
   muted: '#5D5D5D',
   hairline: '#CFCFCF',
   grid: '#E8E8E8',
+  /** Shades time without data, and lets the grid show through. */
+  gap: '#10101010',
   outline: '#767676',
   link: '#2563B8',
   good: '#1E7F2E',
@@ -47,6 +49,7 @@ export const darkPalette: Palette = {
   muted: '#B0B0B0',
   hairline: '#3D3D3D',
   grid: '#2C2C2C',
+  gap: '#FFFFFF14',
   outline: '#8C8C8C',
   link: '#8AB8FA',
   good: '#66CC78',

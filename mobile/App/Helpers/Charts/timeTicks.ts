@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, type TimeRange } from '@sensor-companion/core/time';
 import { textWidth } from './textWidth';
 
-export type TickStyle = 'time' | 'hour' | 'weekday' | 'date' | 'month' | 'year';
+export type TickStyle = 'time' | 'hour' | 'weekday' | 'day' | 'month' | 'year';
 
 export interface TimeTick {
   at: number;
@@ -46,7 +46,7 @@ const days = (count: number): Step => ({
     const intoStep = (Date.UTC(year, month, date) / DAY + 3) % count;
     return new Date(year, month, date - intoStep + index * count);
   },
-  style: (_, spanMs) => (spanMs < 8 * DAY ? 'weekday' : 'date'),
+  style: (_, spanMs) => (spanMs < 8 * DAY ? 'weekday' : 'day'),
   centred: true,
 });
 

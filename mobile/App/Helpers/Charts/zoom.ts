@@ -56,3 +56,8 @@ export function nearestIndex(positions: readonly number[], x: number): number {
   }
   return high;
 }
+
+export function isSameRange(one: TimeRange, other: TimeRange): boolean {
+  'worklet';
+  return one.from === other.from && one.to === other.to;
+}

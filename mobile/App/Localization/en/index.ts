@@ -1,17 +1,21 @@
+import charts from './charts.json';
 import common from './common.json';
 import connection from './connection.json';
 import dashboard from './dashboard.json';
 import device from './device.json';
+import history from './history.json';
 import home from './home.json';
 import preview from './preview.json';
 import sensorTypes from './sensorTypes.json';
 import signIn from './signIn.json';
 
 export const en = {
+  charts,
   common,
   connection,
   dashboard,
   device,
+  history,
   home,
   preview,
   sensorTypes,

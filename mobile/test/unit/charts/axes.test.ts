@@ -23,7 +23,7 @@ describe('time labels', () => {
     time: { hour: 'numeric', minute: '2-digit' },
     hour: { hour: 'numeric', minute: '2-digit' },
     weekday: { weekday: 'short' },
-    date: { day: 'numeric', month: 'short' },
+    day: { day: 'numeric', month: 'short' },
     month: { month: 'short' },
     year: { year: 'numeric' },
   };

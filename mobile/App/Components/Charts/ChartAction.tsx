@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { corner, size, space, themedStyles } from '../../Theme';
+import { AppText } from '../AppText';
+import { Tappable } from '../Tappable';
+
+interface Props {
+  label: string;
+  active?: boolean;
+  onPress(): void;
+}
+
+/** A small button in a chart's heading, with a full-size target. */
+export function ChartAction({ label, active, onPress }: Props) {
+  const styles = useStyles();
+  return (
+    <Tappable onPress={() => onPress()} style={styles.target}>
+      <View style={[styles.pill, active && styles.active]}>
+        <AppText variant={active ? 'smallStrong' : 'small'} maxFontSizeMultiplier={1.4}>
+          {label}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  target: { minHeight: size.touch, justifyContent: 'center' },
+  pill: {
+    paddingHorizontal: space.s + space.xs,
+    paddingVertical: space.xs,
+    borderRadius: corner.round,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  active: { borderColor: palette.accentLine, backgroundColor: palette.accentWash },
+}));

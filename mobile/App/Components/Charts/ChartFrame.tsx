@@ -1,0 +1,90 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Plot } from '../../Helpers/Charts/plot';
+import { useFormat } from '../../Localization/FormatContext';
+import { timeWords } from '../../Localization/timeWords';
+import { space, usePalette } from '../../Theme';
+import { AppText } from '../AppText';
+import { ChartAction } from './ChartAction';
+import { lineHeightOf, useLabelSize } from './ChartLabel';
+import { ChartNotice, IncompleteNote } from './ChartNotice';
+import { Legend } from './Legend';
+import { PlotArea } from './PlotArea';
+import type { AxisLabel, ChartProps, Drawing, LegendEntry } from './types';
+
+const HEADER_HEIGHT = 52;
+/** On a tablet the plot grows with its width, up to this many times. */
+const MOST_GROWTH = 1.4;
+const PHONE_WIDTH = 480;
+
+interface Props extends ChartProps {
+  /** Of the plot, on a phone. */
+  height: number;
+  axis: AxisLabel[];
+  /** Keep it the same while the data is: each new one redraws the SVG. */
+  draw(plot: Plot): Drawing;
+  /** What the data says, for a screen reader. */
+  summary: string;
+  /** Given when there is nothing to draw. */
+  emptyText?: string;
+  legend?: LegendEntry[];
+  children?: ReactNode;
+}
+
+/** What all charts share: heading, axes, touch, speech, and the states without data. */
+export function ChartFrame({ view, load, title, caption, emptyText, legend, ...chart }: Props) {
+  const { t } = useTranslation();
+  const { accentLine } = usePalette();
+  const words = timeWords(useFormat(), view.now);
+  const labelHeight = lineHeightOf(useLabelSize()) + space.xs;
+  const [width, setWidth] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
+  const height = Math.round(chart.height * Math.max(1, Math.min(width / PHONE_WIDTH, MOST_GROWTH)));
+  const span = words.span(view.range);
+  const isEmpty = emptyText !== undefined;
+  const finding = load.state === 'ready' || !isEmpty ? (emptyText ?? chart.summary) : '';
+
+  return (
+    <View testID="chart" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+      <View
+        style={styles.header}
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        <View style={styles.heading}>
+          <AppText variant="smallStrong">{title}</AppText>
+          <AppText variant="caption" tone="muted">
+            {view.zoomed ? span : caption}
+          </AppText>
+        </View>
+        {load.state === 'loading' && !isEmpty && (
+          <ActivityIndicator aria-label={t('common.loading')} color={accentLine} />
+        )}
+        {view.zoomed ? (
+          <ChartAction label={t('charts.resetZoom')} onPress={view.reset} />
+        ) : (
+          chart.action
+        )}
+      </View>
+      <View style={{ height: height + labelHeight }}>
+        {width > 0 && (
+          <PlotArea
+            {...{ view, width, height, headerHeight }}
+            axis={isEmpty ? [] : chart.axis}
+            draw={chart.draw}
+            summary={`${title}, ${span}. ${finding}`}
+          />
+        )}
+        {isEmpty && <ChartNotice load={load} emptyText={emptyText} height={height} />}
+      </View>
+      {!isEmpty && <IncompleteNote load={load} />}
+      {legend && <Legend entries={legend} />}
+      {chart.children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: space.s },
+  heading: { flex: 1, paddingBottom: space.s },
+});

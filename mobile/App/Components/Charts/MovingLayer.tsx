@@ -1,0 +1,73 @@
+import type { TimeRange } from '@sensor-companion/core/time';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Svg from 'react-native-svg';
+import type { Plot } from '../../Helpers/Charts/plot';
+import { textWidth } from '../../Helpers/Charts/textWidth';
+import { timeTicks, type TickStyle } from '../../Helpers/Charts/timeTicks';
+import { stretch } from '../../Helpers/Charts/zoom';
+import { useFormat } from '../../Localization/FormatContext';
+import { usePalette } from '../../Theme';
+import { ChartLabel, lineHeightOf } from './ChartLabel';
+import type { Drawing } from './types';
+
+interface Props {
+  plot: Plot;
+  drawing: Drawing;
+  wanted: SharedValue<TimeRange | null>;
+}
+
+/**
+ * All that moves with time. A phone redraws a changed SVG in software, so a pinch only stretches
+ * this picture, while its words slide and keep their shape.
+ */
+export const MovingLayer = memo(function MovingLayerOf({ plot, drawing, wanted }: Props) {
+  const format = useFormat();
+  const palette = usePalette();
+  const { range, width, height, fontSize } = plot;
+
+  const stretched = useAnimatedStyle(() => {
+    const { translateX, scaleX } = stretch(range, wanted.get() ?? range, width);
+    return { transform: [{ translateX }, { scaleX }] };
+  });
+  const unstretched = useAnimatedStyle(() => {
+    const { scaleX } = stretch(range, wanted.get() ?? range, width);
+    // Words fade before they are squeezed into each other.
+    const opacity = Math.max(0, Math.min(1, (scaleX - 0.7) * 5));
+    return { opacity, transform: [{ scaleX: 1 / scaleX }] };
+  });
+
+  const label = (at: number, style: TickStyle) =>
+    format.date(at, style === 'hour' && format.reader.uses24HourClock ? 'time' : style);
+  const ticks = timeTicks(range, { width, fontSize, label }).map(tick => ({
+    text: tick.label,
+    color: palette.muted,
+    place: { left: tick.left, top: height + 2, width: tick.width },
+  }));
+  const notes = (drawing.notes ?? []).flatMap(({ x, y, room, text, tone = 'muted' }) => {
+    const needed = Math.max(...text.split('\n').map(line => textWidth(line, fontSize)));
+    const top = y - (text.split('\n').length * lineHeightOf(fontSize)) / 2;
+    const place = { left: x - needed / 2, top, width: needed };
+    return needed <= room ? [{ text, color: palette[tone], place }] : [];
+  });
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, stretched]}>
+      <Svg testID="chart-marks" width={width} height={height}>
+        {drawing.marks}
+      </Svg>
+      {[...ticks, ...notes].map(({ text, color, place }, index) => (
+        <Animated.View key={index} style={[styles.word, place, unstretched]}>
+          <ChartLabel text={text} fontSize={fontSize} color={color} style={styles.roomy} />
+        </Animated.View>
+      ))}
+    </Animated.View>
+  );
+});
+
+const styles = StyleSheet.create({
+  word: { position: 'absolute' },
+  // A fallback font may be wider than estimated, and must not wrap.
+  roomy: { left: -20, right: -20 },
+});

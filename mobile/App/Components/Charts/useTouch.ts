@@ -1,0 +1,99 @@
+import {
+  useCompetingGestures,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import { nearestIndex } from '../../Helpers/Charts/zoom';
+import type { ChartControl } from './useChartControl';
+
+const HOLD_MS = 250;
+const SIDEWAYS = 8;
+/** A finger that goes this far up or down first is scrolling the page. */
+const UPRIGHT = 12;
+
+/**
+ * A sideways drag reads values, or pans once zoomed. Holding first always reads, and two fingers
+ * always pan. A tap leaves the cursor in place until the next.
+ */
+export function useTouch(control: ChartControl, isZoomed: boolean) {
+  const { pointerX, wanted, moving, stopXs, zoomBy, panBy, commit, reset } = control;
+
+  const read = ({ x }: { x: number }) => {
+    'worklet';
+    pointerX.set(x);
+  };
+  const begin = () => {
+    'worklet';
+    moving.set(moving.get() + 1);
+  };
+  const release = () => {
+    'worklet';
+    pointerX.set(null);
+    moving.set(moving.get() - 1);
+    if (moving.get() === 0 && wanted.get()) {
+      scheduleOnRN(commit);
+    }
+  };
+
+  const hold = usePanGesture({
+    activateAfterLongPress: HOLD_MS,
+    maxPointers: 1,
+    onActivate: event => {
+      'worklet';
+      begin();
+      read(event);
+    },
+    onUpdate: read,
+    onDeactivate: release,
+  });
+  const drag = usePanGesture({
+    activeOffsetX: [-SIDEWAYS, SIDEWAYS],
+    failOffsetY: [-UPRIGHT, UPRIGHT],
+    averageTouches: true,
+    onActivate: begin,
+    onUpdate: event => {
+      'worklet';
+      if (isZoomed || event.numberOfPointers > 1 || wanted.get()) {
+        panBy(event.changeX);
+      } else {
+        read(event);
+      }
+    },
+    onDeactivate: release,
+  });
+  const pinch = usePinchGesture({
+    onActivate: begin,
+    onUpdate: event => {
+      'worklet';
+      zoomBy(event.scaleChange, event.focalX);
+    },
+    onDeactivate: release,
+  });
+  const tap = useTapGesture({
+    maxDistance: UPRIGHT,
+    onActivate: ({ x }) => {
+      'worklet';
+      const before = pointerX.get();
+      const again = before !== null && nearestIndex(stopXs, before) === nearestIndex(stopXs, x);
+      pointerX.set(again ? null : x);
+    },
+  });
+  const doubleTap = useTapGesture({
+    numberOfTaps: 2,
+    maxDelay: 300,
+    maxDistance: 3 * UPRIGHT,
+    onActivate: () => {
+      'worklet';
+      scheduleOnRN(reset);
+    },
+  });
+
+  return useCompetingGestures(
+    hold,
+    useSimultaneousGestures(drag, pinch),
+    useSimultaneousGestures(tap, doubleTap),
+  );
+}

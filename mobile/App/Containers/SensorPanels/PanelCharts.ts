@@ -1,0 +1,24 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import type { ComponentType } from 'react';
+import type { ChartView } from '../../Components/Charts/types';
+import type { Period } from '../../Helpers/Charts/periods';
+import type { UseEvents } from '../Charts/events';
+
+export interface PanelChartProps {
+  sensor: Sensor;
+  view: ChartView;
+  caption?: string;
+}
+
+export interface HistoryChartProps extends PanelChartProps {
+  /** The one that was picked, which `view` may have been zoomed away from. */
+  period: Period;
+}
+
+/** How one type of sensor shows its past. */
+export interface PanelCharts {
+  /** The last 24 hours. */
+  DashboardChart: ComponentType<{ sensor: Sensor }>;
+  HistoryChart: ComponentType<HistoryChartProps>;
+  useEvents: UseEvents;
+}

@@ -1,0 +1,49 @@
+import type { TimeRange } from '@sensor-companion/core/time';
+
+/** The area that marks are drawn in, in points from its top left corner. */
+export interface Plot {
+  range: TimeRange;
+  width: number;
+  height: number;
+  fontSize: number;
+  x(at: number): number;
+  /** Takes a share of the value axis: 0 is its foot, 1 its top. */
+  y(share: number): number;
+}
+
+/** Keeps strokes and dots at the ends of the value axis whole. */
+const INSET = 6;
+
+export function createPlot(
+  range: TimeRange,
+  width: number,
+  height: number,
+  fontSize: number,
+): Plot {
+  const pointsPerMs = width / (range.to - range.from);
+  return {
+    range,
+    width,
+    height,
+    fontSize,
+    x: at => (at - range.from) * pointsPerMs,
+    y: share => height - INSET - share * (height - 2 * INSET),
+  };
+}
+
+export const overlaps = (one: TimeRange, other: TimeRange): boolean =>
+  one.from < other.to && one.to > other.from;
+
+export const contains = (outer: TimeRange, inner: TimeRange): boolean =>
+  outer.from <= inner.from && outer.to >= inner.to;
+
+export const middleOf = ({ from, to }: TimeRange): number => (from + to) / 2;
+
+/** The visible part of a span, kept wide enough to see. */
+export function extentOf(plot: Plot, span: TimeRange, minWidth = 1) {
+  const left = Math.max(0, plot.x(span.from));
+  const right = Math.min(plot.width, plot.x(span.to));
+  const width = Math.max(right - left, minWidth);
+  const centre = (left + right) / 2;
+  return { left: centre - width / 2, width, centre };
+}

@@ -1,0 +1,81 @@
+import type { TimeRange } from '@sensor-companion/core/time';
+import { middleOf, type Plot } from './plot';
+import { disc, point } from './shapes';
+
+/** One reading, or the readings of one bucket, in the unit that is shown. */
+export interface TracePoint extends TimeRange {
+  at: number;
+  min: number;
+  mean: number;
+  max: number;
+  count: number;
+}
+
+/** A measured quantity over time. Both lists are in order. */
+export interface Trace {
+  points: TracePoint[];
+  gaps: TimeRange[];
+}
+
+/** The stretches that may be joined by a line: none crosses a gap. */
+export function runsOf({ points, gaps }: Trace): TracePoint[][] {
+  const breaks = gaps.map(middleOf);
+  const runs: TracePoint[][] = [];
+  let passed = 0;
+  for (const next of points) {
+    const before = passed;
+    while ((breaks[passed] ?? Infinity) < next.at) {
+      passed++;
+    }
+    const run = passed === before && runs[runs.length - 1];
+    if (run) {
+      run.push(next);
+    } else {
+      runs.push([next]);
+    }
+  }
+  return runs;
+}
+
+/** The points in a range, and one on each side so that the line reaches the edges. */
+export function pointsAround({ points }: Trace, range: TimeRange): TracePoint[] {
+  const first = points.findIndex(({ at }) => at >= range.from);
+  const beyond = points.findIndex(({ at }) => at >= range.to);
+  return points.slice(
+    Math.max(0, (first < 0 ? points.length : first) - 1),
+    beyond < 0 ? undefined : beyond + 1,
+  );
+}
+
+/** Readings this far apart get a dot each. */
+const DOTTED_SPACING = 9;
+/** A shorter line would be hard to see. */
+const SHORTEST_LINE = 2;
+
+/** Path data for the mean line, the band from lowest to highest, and the dots. */
+export function tracePaths(trace: Trace, plot: Plot, yOf: (value: number) => number) {
+  const paths = { line: '', band: '', dots: '' };
+  const runs = runsOf(trace);
+  const loneRadius = runs.length * DOTTED_SPACING > plot.width ? 1.5 : 3.5;
+  for (const run of runs) {
+    const xs = run.map(({ at }) => plot.x(at));
+    const length = (xs[xs.length - 1] ?? 0) - (xs[0] ?? 0);
+    const along = (level: 'min' | 'mean' | 'max') =>
+      run.map((each, index) => point(xs[index] ?? 0, yOf(each[level])));
+    const dotted = (radius: number) =>
+      run.map((each, index) => disc(xs[index] ?? 0, yOf(each.mean), radius)).join('');
+
+    if (run.length > 1) {
+      paths.line += `M${along('mean').join('L')}`;
+    }
+    if (run.some(({ min, max }) => max > min)) {
+      paths.band += `M${along('max').join('L')}L${along('min').reverse().join('L')}z`;
+    }
+    if (length < SHORTEST_LINE) {
+      paths.dots += dotted(loneRadius);
+    } else if (length / (run.length - 1) >= DOTTED_SPACING && run.every(each => each.count === 1)) {
+      paths.dots += dotted(2.5);
+    }
+  }
+  return paths;
+}

@@ -1,0 +1,37 @@
+import { MINUTE, type TimeRange } from '@sensor-companion/core/time';
+import { isSameDay, isSameYear, startOfDay } from 'date-fns';
+import type { AppFormat } from './appFormat';
+
+const isMidnight = (at: number) => startOfDay(at).getTime() === at;
+
+/** Moments and ranges as a chart names them. The year is given when it is not this one. */
+export function timeWords(format: AppFormat, now: number) {
+  const day = (at: number) => format.date(at, isSameYear(at, now) ? 'weekdayDay' : 'date');
+  const time = (at: number) => format.date(at, 'time');
+
+  function days(first: number, last: number): string {
+    if (isSameDay(first, last)) {
+      return day(first);
+    }
+    const style = isSameYear(first, last) && isSameYear(last, now) ? 'day' : 'date';
+    return `${format.date(first, style)} – ${format.date(last, style)}`;
+  }
+
+  return {
+    day,
+    time,
+    days: ({ from, to }: TimeRange): string => days(from, to - 1),
+    moment: (at: number): string => `${day(at)}, ${time(at)}`,
+    exactMoment: (at: number): string =>
+      `${day(at)}, ${format.date(at, at % MINUTE === 0 ? 'time' : 'timeWithSeconds')}`,
+    /** Sat 2 Jan, 18:00–18:30; 28 Dec – 3 Jan. */
+    span({ from, to }: TimeRange): string {
+      if (isMidnight(from) && isMidnight(to)) {
+        return days(from, to - 1);
+      }
+      return isSameDay(from, to - 1)
+        ? `${day(from)}, ${time(from)}–${time(to)}`
+        : `${day(from)}, ${time(from)} – ${day(to)}, ${time(to)}`;
+    },
+  };
+}

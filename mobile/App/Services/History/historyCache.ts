@@ -1,0 +1,135 @@
+import { getSeries } from '@sensor-companion/core/api';
+import type { Sensor } from '@sensor-companion/core/model';
+import {
+  fromWireSeries,
+  type Point,
+  type Series,
+  type SeriesRequest,
+} from '@sensor-companion/core/series';
+import { SECOND, toIso, type Clock, type Stop, type TimeRange } from '@sensor-companion/core/time';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
+import { overlaps } from '../../Helpers/Charts/plot';
+import { exactSeries, patchedSeries, type Reduced } from '../../Helpers/Charts/reduced';
+import type { Observable } from '../../Helpers/emitter';
+import type { Api } from '../Api';
+import { keptOffline } from '../Cache';
+
+const BETWEEN_REFRESHES_MS = 2 * SECOND;
+
+/** Every query under this key is fetched again when the sensor changes or gets new readings. */
+export const historyKey = (sensorId: string) => ['history', sensorId] as const;
+
+export const rangeQuery = (sensorId: string, { from, to }: TimeRange) => ({
+  sensorId,
+  from: toIso(from),
+  to: toIso(to),
+});
+
+const seriesKey = (sensorId: string, { kind }: SeriesRequest) =>
+  [...historyKey(sensorId), 'series', kind] as const;
+
+/** The fetched series or, without one, what the cache holds of other ranges. */
+export function bestKnown(
+  client: QueryClient,
+  sensorId: string,
+  request: SeriesRequest,
+  fetched: Series | undefined,
+  own: readonly Point[] = [],
+): Reduced {
+  if (fetched) {
+    return exactSeries(fetched, own);
+  }
+  const cached = client.getQueriesData<Series>({ queryKey: seriesKey(sensorId, request) });
+  return patchedSeries(
+    request,
+    cached.flatMap(([, series]) => series ?? []),
+    own,
+  );
+}
+
+/** A window that moves with the clock would otherwise leave a copy behind at every step. */
+function forgetEarlierSteps(client: QueryClient, sensorId: string, latest: Series) {
+  client.removeQueries({
+    queryKey: seriesKey(sensorId, latest),
+    type: 'inactive',
+    predicate: ({ state }) => {
+      const other = state.data as Series | undefined;
+      const isAsLong = other && other.to - other.from === latest.to - latest.from;
+      return Boolean(isAsLong && other.from < latest.from && overlaps(other, latest));
+    },
+  });
+}
+
+/** `keep` stores it for use offline, which a range that was only pinched to does not deserve. */
+export const seriesQuery = (api: Api, sensorId: string, request: SeriesRequest, keep: boolean) =>
+  queryOptions({
+    ...(keep && keptOffline),
+    queryKey: [...seriesKey(sensorId, request), request],
+    async queryFn({ client, signal }) {
+      const query = { ...request, ...rangeQuery(sensorId, request) };
+      const series = fromWireSeries(await api.call(getSeries, { query }, { signal }));
+      if (keep) {
+        forgetEarlierSteps(client, sensorId, series);
+      }
+      return series;
+    },
+  });
+
+interface Dependencies {
+  queryClient: QueryClient;
+  clock: Clock;
+}
+
+/** Each upload raises a sensor's revision. A backlog raises it often, so refreshes are spaced out. */
+export function startRefreshingHistory(
+  { queryClient, clock }: Dependencies,
+  sensors: Observable<Sensor[]>,
+): Stop {
+  const revisionsNow = () => new Map(sensors.get().map(({ id, revision }) => [id, revision]));
+  let refreshed = revisionsNow();
+  let isBusy = false;
+  let stopped = false;
+  let stopResting: Stop | undefined;
+
+  async function refresh() {
+    if (isBusy) {
+      return;
+    }
+    const before = refreshed;
+    refreshed = revisionsNow();
+    const changed = [...before.keys()].filter(id => refreshed.get(id) !== before.get(id));
+    if (changed.length === 0) {
+      return;
+    }
+    isBusy = true;
+    await Promise.all(
+      changed.map(async id => {
+        const queries = { queryKey: historyKey(id) };
+        if (!refreshed.has(id)) {
+          return queryClient.removeQueries(queries);
+        }
+        // A first fetch that is under way is not restarted, and may have missed the change.
+        if (queryClient.isFetching(queries) > 0) {
+          await queryClient.refetchQueries(
+            { ...queries, type: 'active' },
+            { cancelRefetch: false },
+          );
+        }
+        return queryClient.invalidateQueries(queries);
+      }),
+    );
+    if (!stopped) {
+      stopResting = clock.after(BETWEEN_REFRESHES_MS, () => {
+        isBusy = false;
+        void refresh();
+      });
+    }
+  }
+
+  const unsubscribe = sensors.subscribe(() => void refresh());
+  return () => {
+    stopped = true;
+    unsubscribe();
+    stopResting?.();
+  };
+}
