@@ -1,12 +1,24 @@
+import { authFeature } from './auth';
+import { exportFeature } from './export';
 import type { Feature } from './feature';
+import { householdFeature } from './household';
 import { listeningFeature } from './listening';
+import { passkeysFeature } from './passkeys';
 import { previewFeature } from './preview';
+import { readingsFeature } from './readings';
 import { sensorsFeature } from './sensors';
+import { seriesFeature } from './series';
 import { statusFeature } from './status';
 
 export const features: Feature[] = [
+  householdFeature,
+  authFeature,
+  passkeysFeature,
   statusFeature,
   previewFeature,
   sensorsFeature,
+  readingsFeature,
+  seriesFeature,
+  exportFeature,
   listeningFeature,
 ];

@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
 import type { SensorState } from '@sensor-companion/core/model';
-import { required, serialKey } from '../database/migrate';
+import { belongsTo, required, serialKey } from '../database/migrate';
 import type { Migration } from '../database/types';
 
 declare module '../database/types' {
@@ -39,7 +39,7 @@ export const createSensorTables: Migration = async (db, engine) => {
     .createTable('sensors')
     .addColumn('key', 'integer', serialKey(engine))
     .addColumn('id', 'text', column => column.notNull().unique())
-    .addColumn('accountId', 'text', required)
+    .addColumn('accountId', 'text', belongsTo('accounts'))
     .addColumn('hardwareId', 'text', required)
     .addColumn('type', 'text', required)
     .addColumn('protocol', 'text')

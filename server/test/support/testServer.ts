@@ -1,10 +1,4 @@
 import { createManualClock } from '../../../core/test/support/manualClock';
-import { authFeature } from '../../src/auth';
-import { householdFeature } from '../../src/household';
-import { passkeysFeature } from '../../src/passkeys';
-import { exportFeature } from '../../src/export';
-import { readingsFeature } from '../../src/readings';
-import { seriesFeature } from '../../src/series';
 import { startServer } from '../../src/server';
 import { createClient } from './client';
 import { createTestDatabase } from './database';
@@ -25,16 +19,7 @@ export async function startTestServer({
   const server = await startServer({
     clock,
     print: line => printed.push(line),
-    extraFeatures: [
-      householdFeature,
-      authFeature,
-      passkeysFeature,
-      readingsFeature,
-      seriesFeature,
-      exportFeature,
-      feature,
-      ...extraFeatures,
-    ],
+    extraFeatures: [feature, ...extraFeatures],
     settings: {
       host: '127.0.0.1',
       port: 0,
