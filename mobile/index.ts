@@ -1,13 +1,20 @@
+import { systemClock } from '@sensor-companion/core/time';
 import { createElement } from 'react';
 import { AppRegistry, Linking } from 'react-native';
 import { name } from './app.json';
 import { App } from './App/App';
 import { defaultServerUrl } from './App/Config';
+import { createBlePlxLink } from './App/Services/Bluetooth/BlePlx';
 import { device } from './App/Services/Device';
 import { createRuntime } from './App/Stores/runtime';
 
 // Started here, not in a screen: the OS may launch the app in the background to deliver a reading.
-const runtime = createRuntime({ device, defaultServerUrl, allowsPlainHttp: __DEV__ });
+const runtime = createRuntime({
+  device,
+  link: createBlePlxLink(device, systemClock),
+  defaultServerUrl,
+  allowsPlainHttp: __DEV__,
+});
 
 void Linking.getInitialURL().then(url => runtime.openLink(url ?? ''));
 Linking.addEventListener('url', ({ url }) => runtime.openLink(url));

@@ -1,10 +1,19 @@
+import { systemClock } from '@sensor-companion/core/time';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App/App';
 import { device } from '../App/Services/Device';
+import { previewPhone } from '../App/Services/Device/Pretend/previewPhone';
+import { createWorld } from '../App/Services/Simulator';
 import { createRuntime } from '../App/Stores/runtime';
 import { PreviewFrame } from './PreviewFrame';
 
-const runtime = createRuntime({ device, defaultServerUrl: location.origin, allowsPlainHttp: true });
+const { link } = createWorld(systemClock).createPhone({ pretend: previewPhone });
+const runtime = createRuntime({
+  device,
+  link,
+  defaultServerUrl: location.origin,
+  allowsPlainHttp: true,
+});
 
 function takeLinkFromAddressBar() {
   void runtime.openLink(location.href);

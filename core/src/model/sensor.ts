@@ -26,7 +26,12 @@ export const Sensor = v.object({
   pairing: JsonObject,
   batteryPct: v.nullable(v.number()),
   lastSeenAt: v.nullable(IsoTime),
+  /** `outOfRange`: a phone listens, and none has it. `disconnected`: no phone is listening. */
   state: v.picklist(sensorStates),
+  /** Since when some phone has listened for it without a break. */
+  listenedSince: v.nullable(IsoTime),
+  /** It is quiet between events, so its silence says nothing. */
+  eventOnly: v.boolean(),
   createdAt: IsoTime,
   /** The newest reading of each kind, by kind. */
   latest: v.record(v.string(), LatestReading),

@@ -3,6 +3,7 @@ import type { Stop } from '@sensor-companion/core/time';
 import { createEmitter } from '../Helpers/emitter';
 import { startReconnection } from '../Services/Api';
 import { startSavingOfflineCache, startSensorCache } from '../Services/Cache';
+import { startCollector } from '../Services/Collector';
 import { openQueue, startUploader } from '../Services/Queue';
 import type { Session } from '../Services/Session';
 import type { Foundation } from './runtime';
@@ -27,6 +28,8 @@ export function startHousehold(runtime: Foundation, session: Session) {
   const queue = openQueue(runtime.device, session.accountId);
   const uploader = own(startUploader({ api, clock, queue, readings }));
   void queue.recent().then(samples => samples.forEach(sensors.hear));
+  const outlet = { emit: readings.emit, changesRules: () => false };
+  const collector = own(startCollector({ ...runtime, session, sensors, outlet }));
 
   return {
     session,
@@ -34,6 +37,7 @@ export function startHousehold(runtime: Foundation, session: Session) {
     readings,
     queue,
     uploader,
+    collector,
     stop: () => stops.splice(0).forEach(stop => stop()),
   };
 }

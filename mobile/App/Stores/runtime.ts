@@ -1,6 +1,8 @@
 import { systemClock, type Clock } from '@sensor-companion/core/time';
 import { createObservable } from '../Helpers/emitter';
 import { createApi, createCorrectedClock } from '../Services/Api';
+import { startRadio } from '../Services/Bluetooth/radio';
+import type { SensorLink } from '../Services/Bluetooth/SensorLink';
 import { createQueryClient, eraseOfflineCache, restoreOfflineCache } from '../Services/Cache';
 import type { Device } from '../Services/Device/Device';
 import { createSessionKeeper, createSignIn } from '../Services/Session';
@@ -10,6 +12,7 @@ import { createStore } from './store';
 /** What differs between a phone, the preview and a test. */
 export interface Platform {
   device: Device;
+  link: SensorLink;
   /** The phone's own clock. */
   clock?: Clock;
   /** Used until the user gives another. Empty makes the sign-in screen ask. */
@@ -33,6 +36,7 @@ function createFoundation(platform: Platform) {
     clock,
     sessionKeeper,
     api,
+    radio: startRadio(platform.link, device, clock),
     signIn: createSignIn({ api, sessionKeeper, device, allowsPlainHttp }),
     queryClient: createQueryClient(),
     store: createStore(),
@@ -97,6 +101,7 @@ export function createRuntime(platform: Platform) {
       stopped = true;
       stops.forEach(stop => stop());
       endHousehold();
+      foundation.radio.stop();
     },
   };
 }

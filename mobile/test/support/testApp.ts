@@ -1,5 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { signInDirectly } from '../../../server/src/auth/operator';
+import { createWorld } from '../../App/Services/Simulator';
 import { createRuntime } from '../../App/Stores/runtime';
 import { createMemoryDevice } from './memoryDevice';
 
@@ -10,6 +11,7 @@ import { createMemoryDevice } from './memoryDevice';
 export async function startApp(server, { clock = server.clock, ...platform } = {}) {
   const runtime = createRuntime({
     device: createMemoryDevice({ clock }),
+    link: createWorld(clock).createPhone().link,
     defaultServerUrl: server.url,
     allowsPlainHttp: true,
     clock,

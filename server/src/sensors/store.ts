@@ -41,6 +41,8 @@ export const toWireSensor = (sensor: StoredSensor): Sensor => ({
   batteryPct: sensor.batteryPct,
   lastSeenAt: sensor.lastSeenAt === null ? null : toIso(sensor.lastSeenAt),
   state: sensor.state,
+  listenedSince: sensor.listenedSince === null ? null : toIso(sensor.listenedSince),
+  eventOnly: sensor.eventOnly === 1,
   createdAt: toIso(sensor.createdAt),
   latest: sensor.latest,
   ruleStates: sensor.ruleStates,

@@ -1,5 +1,7 @@
-import type { ReadingKind, Sample } from '@sensor-companion/core/model';
+import type { ReadingKind, Sample, Sensor } from '@sensor-companion/core/model';
 import type { Emitter, Observable } from '../../Helpers/emitter';
+import type { SignalSample } from '../Bluetooth/Drivers';
+import type { Connection } from '../Bluetooth/SensorLink';
 
 /** How this phone stands with a sensor. `Sensor.state` says the same for the whole household. */
 export type Contact =
@@ -52,12 +54,27 @@ export interface ContactChange {
   change: 'found' | 'lost' | 'unwatched';
 }
 
+/** What Add Sensor leaves to the collector. */
+export interface Handover {
+  localId: string;
+  /** The newest measurements heard while pairing. */
+  samples: SignalSample[];
+  /** Still open. The collector closes it. */
+  connection: Connection | null;
+}
+
 export interface Collector {
   /** By sensor id. An entry keeps its identity until it changes. */
   statuses: Observable<Record<string, LinkStatus>>;
   contactChanges: Pick<Emitter<ContactChange>, 'subscribe'>;
   /** Rejects with a LinkError when the sensor cannot be reached. */
   ring(sensorId: string, on: boolean): Promise<void>;
-  /** Call before removing a sensor. Never rejects. */
+  /** Tries again after `rejected`, first dropping the old bond where the OS allows it. */
+  reconnect(sensorId: string): Promise<void>;
+  /** The sensor that this phone knows under one of its own ids for devices. */
+  sensorIdAt(localId: string): string | undefined;
+  adopt(sensor: Sensor, handover: Handover): Promise<void>;
+  /** A removed sensor is unbonded by itself. Call this after the removal to learn how that went. */
   forget(sensorId: string): Promise<{ bondLeftInSettings: boolean }>;
+  stop(): void;
 }

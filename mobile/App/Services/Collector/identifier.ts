@@ -1,0 +1,56 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import { MINUTE, type Clock } from '@sensor-companion/core/time';
+import type { Radio } from '../Bluetooth/radio';
+import type { Hearing } from '../Bluetooth/receivers';
+import { HANDSHAKE_TIMEOUT_MS, within } from '../Bluetooth/waiting';
+
+const ASK_AGAIN_MS = 5 * MINUTE;
+
+interface Parts {
+  radio: Radio;
+  clock: Clock;
+  signal: AbortSignal;
+  /** The household's sensors that this phone has not met. */
+  unmet(): Sensor[];
+}
+
+/**
+ * iOS hides addresses, so some devices say who they are only over a connection. They are asked
+ * only while a household sensor of their protocol is missing, and never where asking would bond.
+ */
+export function createIdentifier({ radio, clock, signal, unmet }: Parts) {
+  const asked = new Map<string, { at: number; hardwareId?: string }>();
+
+  async function ask({ localId, driver, device }: Hearing) {
+    const connection = await radio.connect(localId, { signal });
+    try {
+      const options = { device, clock, beep: false, onStep() {} };
+      const pairing = Promise.resolve(driver.connected?.pair(connection, options));
+      const told = await within(pairing, { clock, signal, timeoutMs: HANDSHAKE_TIMEOUT_MS });
+      return told?.device.hardwareId;
+    } finally {
+      await connection.close();
+    }
+  }
+
+  /** The device's hardware id, as far as it is known by now. */
+  return function identify(hearing: Hearing): string {
+    const { localId, device, driver, connectable, at } = hearing;
+    const earlier = asked.get(localId);
+    const isWorthAsking =
+      !device.identified &&
+      connectable &&
+      !earlier?.hardwareId &&
+      at - (earlier?.at ?? -Infinity) > ASK_AGAIN_MS &&
+      driver.connected?.steps.includes('bonding') === false &&
+      unmet().some(({ protocol }) => protocol === driver.id);
+    if (isWorthAsking) {
+      asked.set(localId, { at });
+      ask(hearing).then(
+        hardwareId => asked.set(localId, { at, hardwareId }),
+        () => {},
+      );
+    }
+    return earlier?.hardwareId ?? device.hardwareId;
+  };
+}

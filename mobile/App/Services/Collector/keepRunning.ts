@@ -1,0 +1,35 @@
+import { i18n } from '../../Localization/i18n';
+import type { Device } from '../Device/Device';
+
+/** Holds Android's foreground service for as long as there are sensors to listen for. */
+export function createKeepRunning(
+  { notifications, appState }: Pick<Device, 'notifications' | 'appState'>,
+  onChange: () => void,
+) {
+  let shownCount = 0;
+  let running = false;
+  let changing = Promise.resolve();
+
+  async function show(count: number) {
+    if (count === 0) {
+      running = false;
+      await notifications.stopRunning();
+    } else {
+      running = await notifications.keepRunning({
+        title: i18n.t('device.service.title', { count }),
+        body: i18n.t('device.service.body'),
+      });
+    }
+  }
+
+  return {
+    isRunning: () => running,
+    listenFor(count: number) {
+      // Android lets the service start only while the app is in front.
+      if (count !== shownCount && (count === 0 || running || appState.get() === 'active')) {
+        shownCount = count;
+        changing = changing.then(() => show(count)).then(onChange, () => {});
+      }
+    },
+  };
+}

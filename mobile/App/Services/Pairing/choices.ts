@@ -1,0 +1,23 @@
+import { limits } from '@sensor-companion/core/model';
+import { sensorTypeOf, sensorTypes } from '@sensor-companion/core/sensorTypes';
+import type { Device } from '../Bluetooth/Drivers';
+
+/** The types that a device can play, the default first. */
+export function typesFor({ signals, suggestedType }: Device): string[] {
+  const suggested = sensorTypeOf(suggestedType).id;
+  const playable = sensorTypes.filter(type => signals.some(signal => signal in type.signals));
+  return [...new Set([suggested, ...playable.map(({ id }) => id)])];
+}
+
+const normal = (name: string) => name.trim().toLowerCase();
+
+/** "Fridge", or "Fridge 2" where that is taken. */
+export function distinctName(wanted: string, taken: string[]): string {
+  const used = new Set(taken.map(normal));
+  let name = wanted;
+  for (let number = 2; used.has(normal(name)); number++) {
+    const suffix = ` ${number}`;
+    name = [...wanted].slice(0, limits.nameCharacters - suffix.length).join('') + suffix;
+  }
+  return name;
+}

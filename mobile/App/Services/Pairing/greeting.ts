@@ -1,0 +1,81 @@
+import { SECOND, type Clock } from '@sensor-companion/core/time';
+import type { Device, SignalSample } from '../Bluetooth/Drivers';
+import type { Radio } from '../Bluetooth/radio';
+import type { Hearing } from '../Bluetooth/receivers';
+import { failureOf, LinkError, type Connection, type LinkFailure } from '../Bluetooth/SensorLink';
+import { HANDSHAKE_TIMEOUT_MS, within } from '../Bluetooth/waiting';
+import type { PairingFailure, Stage } from './machine';
+
+/** A connection that would only add the firmware version is not worth a long wait. */
+const OPTIONAL_TIMEOUT_MS = 4 * SECOND;
+
+const failures: Partial<Record<LinkFailure, PairingFailure>> = {
+  timeout: 'timeout',
+  disconnected: 'outOfRange',
+  pairingRefused: 'refused',
+  staleBond: 'staleBond',
+  busy: 'inUse',
+  missingCharacteristic: 'notASensor',
+};
+
+export const pairingFailureOf = (error: unknown): PairingFailure =>
+  failures[failureOf(error)] ?? 'failed';
+
+const linkOf = ({ driver, device }: Hearing) => driver.traits(device.pairing).link;
+
+/** What picking this sensor will go through, for showing progress. */
+export const stagesOf = (picked: Hearing): Stage[] => [
+  'connecting',
+  ...(picked.driver.connected?.steps ?? []),
+];
+
+export interface Greeted {
+  device: Device;
+  samples: SignalSample[];
+  connection: Connection | null;
+}
+
+interface Parts {
+  radio: Radio;
+  clock: Clock;
+  signal: AbortSignal;
+  onStage(stage: Stage): void;
+}
+
+async function connectAndPair(picked: Hearing, parts: Parts, limitMs?: number): Promise<Greeted> {
+  const { radio, clock, signal, onStage } = parts;
+  const { connected } = picked.driver;
+  if (!connected) {
+    throw new LinkError('failed');
+  }
+  // A sensor stops offering a connection while another phone has it. That may have ended since.
+  const timeoutMs = picked.connectable ? limitMs : OPTIONAL_TIMEOUT_MS;
+  const connection = await radio
+    .connect(picked.localId, { signal, urgent: true, timeoutMs })
+    .catch((error: unknown) => Promise.reject(picked.connectable ? error : new LinkError('busy')));
+  try {
+    const options = { device: picked.device, clock, beep: true, onStep: onStage };
+    const limit = { clock, signal, timeoutMs: limitMs ?? HANDSHAKE_TIMEOUT_MS };
+    return { ...(await within(connected.pair(connection, options), limit)), connection };
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+/** Connects, bonds and reads as far as the sensor needs it. The connection is left open. */
+export async function greet(picked: Hearing, parts: Parts): Promise<Greeted> {
+  const asHeard = { device: picked.device, samples: [], connection: null };
+  switch (linkOf(picked)) {
+    case 'broadcast':
+      return asHeard;
+    case 'either':
+      return picked.connectable
+        ? connectAndPair(picked, parts, OPTIONAL_TIMEOUT_MS).catch(() => asHeard)
+        : asHeard;
+    case 'connection':
+      return connectAndPair(picked, parts);
+  }
+}
+
+export const needsConnection = (picked: Hearing): boolean => linkOf(picked) === 'connection';

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+import { useObservable } from '../Helpers/useObservable';
+import type { LinkStatus } from '../Services/Collector';
+import { useHousehold, useRuntime } from './RuntimeProvider';
+
+/** How this phone stands with the sensor. Undefined for a protocol that the app does not speak. */
+export function useLinkStatus(sensorId: string): LinkStatus | undefined {
+  const { statuses } = useHousehold().collector;
+  return useSyncExternalStore(statuses.subscribe, () => statuses.get()[sensorId]);
+}
+
+export function useBluetoothReadiness() {
+  const { readiness } = useRuntime().radio;
+  return { readiness: useObservable(readiness), mend: readiness.mend };
+}
