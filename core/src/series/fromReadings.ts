@@ -71,11 +71,12 @@ function reopen(series: Series): Piece[] {
 export function joinSeries(series: Series, points: readonly Point[], to = series.to): Series {
   const lastAt = series.buckets.at(-1)?.lastAt ?? series.before?.at ?? -Infinity;
   const start = indexFrom(points, Math.max(lastAt + 1, series.from));
-  const newer = points.slice(start, indexFrom(points, to));
-  if (newer.length === 0 && to === series.to) {
+  const end = indexFrom(points, to);
+  if ((points.at(-1)?.at ?? lastAt) <= lastAt && to === series.to) {
     return series;
   }
 
+  const newer = points.slice(start, end);
   const request = { ...series, to };
   const grid =
     series.stepMs > 0
@@ -84,7 +85,7 @@ export function joinSeries(series: Series, points: readonly Point[], to = series
   const justBefore = points[start - 1];
   const builder = createSeriesBuilder(request, grid, {
     before: justBefore && justBefore.at > lastAt ? justBefore : series.before,
-    after: series.after && series.after.at >= to ? series.after : null,
+    after: series.after && series.after.at >= to ? series.after : (points[end] ?? null),
   });
   [...reopen(series), ...piecesOf(newer, request, grid)].forEach(builder.add);
   const joined = builder.finish();
