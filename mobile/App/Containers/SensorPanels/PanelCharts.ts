@@ -1,4 +1,5 @@
 import type { Sensor } from '@sensor-companion/core/model';
+import type { TimeRange } from '@sensor-companion/core/time';
 import type { ComponentType } from 'react';
 import type { ChartView } from '../../Components/Charts/types';
 import type { Period } from '../../Helpers/Charts/periods';
@@ -20,5 +21,7 @@ export interface PanelCharts {
   /** The last 24 hours. */
   DashboardChart: ComponentType<{ sensor: Sensor }>;
   HistoryChart: ComponentType<HistoryChartProps>;
+  /** Where a period's chart is better moved, as a night is that starts the evening before. */
+  shownRange?(period: Period): TimeRange;
   useEvents: UseEvents;
 }

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { ComponentType } from 'react';
 import type { Tone } from '../../Components/AppText';
 import type { AppFormat } from '../../Localization/appFormat';
+import type { PanelCharts } from './PanelCharts';
 
 export interface Wording {
   t: TFunction;
@@ -33,11 +34,9 @@ export interface SettingsFieldsProps {
 }
 
 /** All that the shared screens show of one type of sensor. */
-export interface SensorPanel {
+export interface SensorPanel extends PanelCharts {
   /** Pure and without fetching, since Home calls it for every card. */
   headline(sensor: Sensor, wording: Wording): Headline;
-  /** The last 24 hours. */
-  DashboardChart?: ComponentType<{ sensor: Sensor }>;
   /** The type's own rows on the Dashboard, such as Arm or Ring. */
   Controls?: ComponentType<{ sensor: Sensor }>;
   /** Says in plain words what will happen under these settings. */

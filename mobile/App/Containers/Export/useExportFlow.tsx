@@ -1,0 +1,66 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import type { TimeRange } from '@sensor-companion/core/time';
+import type { ComponentProps } from 'react';
+import { AppText } from '../../Components/AppText';
+import { Dialog } from '../../Components/Dialog';
+import { useDropMessage } from '../../Components/DropMessage';
+import { ProgressBar } from '../../Components/ProgressBar';
+import { customPeriod } from '../../Helpers/Charts/periods';
+import { useExport } from '../../Stores/Export';
+import { useFirstReadingAt } from '../../Stores/Series';
+import { useWording } from '../SensorPanels/useWording';
+
+type Content = Omit<ComponentProps<typeof Dialog>, 'visible' | 'onDismiss'>;
+
+/** Render `dialog`. `start` exports a range or, without one, all time. */
+export function useExportFlow(sensor: Sensor) {
+  const { t, format, now } = useWording();
+  const drop = useDropMessage();
+  const firstAt = useFirstReadingAt(sensor.id);
+  const counted = (count: number) => ({ count, amount: format.number(count) });
+  const { state, start, cancel } = useExport(sensor, ({ rows, parts }) => {
+    const values = { rows: t('history.export.rows', counted(rows)), parts };
+    drop({ text: t(parts > 1 ? 'history.export.doneInParts' : 'history.export.done', values) });
+  });
+
+  function content(): Content {
+    if (state?.step === 'unsent') {
+      return {
+        title: t('history.export.unsentTitle'),
+        message: t('history.export.unsent', counted(state.count)),
+        actions: [{ label: t('history.export.anyway'), onPress: state.proceed }],
+      };
+    }
+    if (state?.step === 'failed') {
+      return {
+        title: t('history.export.failedTitle'),
+        message: state.message,
+        actions: [{ label: t('common.retry'), onPress: state.proceed }],
+      };
+    }
+    const { rows, part, parts = 1, fraction = 0 } = state?.progress ?? {};
+    const title = t('history.export.title');
+    return {
+      title,
+      message:
+        rows === undefined
+          ? t('history.export.preparing')
+          : t('history.export.rows', counted(rows)),
+      children: (
+        <>
+          <ProgressBar label={title} fraction={fraction} />
+          {parts > 1 && (
+            <AppText variant="small" tone="muted">
+              {t('history.export.part', { part, parts })}
+            </AppText>
+          )}
+        </>
+      ),
+    };
+  }
+
+  return {
+    start: (range?: TimeRange) => start(range ?? customPeriod(firstAt ?? 0, now)),
+    dialog: state && <Dialog visible onDismiss={cancel} {...content()} />,
+  };
+}

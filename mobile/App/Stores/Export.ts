@@ -1,0 +1,59 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import type { TimeRange } from '@sensor-companion/core/time';
+import { useEffect, useRef, useState } from 'react';
+import { useFormat } from '../Localization/FormatContext';
+import { exportHistory, type ExportProgress } from '../Services/History/exportHistory';
+import { useHousehold, useRuntime } from './RuntimeProvider';
+
+type ExportState =
+  | { step: 'running'; progress?: ExportProgress }
+  | { step: 'unsent'; count: number; proceed(): void }
+  | { step: 'failed'; message: string; proceed(): void };
+
+/** Uploads what is queued first, and asks before it exports without any of it. */
+export function useExport(sensor: Sensor, onDone: (done: { rows: number; parts: number }) => void) {
+  const { api, device } = useRuntime();
+  const { queue, uploader } = useHousehold();
+  const format = useFormat();
+  const [state, setState] = useState<ExportState>();
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function start(range: TimeRange, withoutUnsent = false) {
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
+    const show = (next?: ExportState) => signal.aborted || setState(next);
+    show({ step: 'running' });
+    try {
+      const mayBeUnsent = !withoutUnsent && (await uploader.flush()) > 0;
+      const count = mayBeUnsent ? (await queue.read(sensor.id, range)).length : 0;
+      // Offline there is nothing to ask: the export fails, and says why.
+      if (count > 0 && api.reachable.get()) {
+        show({ step: 'unsent', count, proceed: () => void start(range, true) });
+        return;
+      }
+      const { timeZone } = format.reader;
+      const done = await exportHistory(
+        { api, files: device.files },
+        { sensorId: sensor.id, range, timeZone, unit: format.unitOf(sensor) },
+        { signal, onProgress: progress => show({ step: 'running', progress }) },
+      );
+      show(undefined);
+      if (!signal.aborted) {
+        onDone(done);
+      }
+    } catch (error) {
+      const { message } = error as Error;
+      show({ step: 'failed', message, proceed: () => void start(range) });
+    }
+  }
+
+  return {
+    state,
+    start: (range: TimeRange) => void start(range),
+    cancel() {
+      running.current?.abort();
+      setState(undefined);
+    },
+  };
+}
