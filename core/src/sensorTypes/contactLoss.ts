@@ -7,7 +7,10 @@ import { stateHoldsFor } from './stateSpans';
 /** A loss shorter than this is a radio hiccup. */
 export const CONTACT_GRACE = 30 * SECOND;
 
-export const Place = v.object({
+/** Phones repeat their word this often, which tells "in range" from "nobody was watching". */
+export const PRESENCE_INTERVAL_SEC = 300;
+
+const Place = v.object({
   latitude: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
   longitude: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
   accuracyM: v.optional(v.number()),
@@ -40,13 +43,30 @@ export interface ContactState {
   lastPlace: (Place & { at: number }) | null;
 }
 
+export const NO_CONTACT_YET: ContactState = { phones: {}, loss: null, lastPlace: null };
+
 /** Whether any phone but `except` heard the sensor at that time. */
-export const isHeard = ({ phones }: ContactState, at: number, except?: string): boolean =>
+const isHeard = ({ phones }: ContactState, at: number, except?: string): boolean =>
   Object.entries(phones).some(
     ([deviceId, word]) => deviceId !== except && word.hears && at - word.at <= word.holdsMs,
   );
 
-function noteWord(state: ContactState, reading: Sample): RuleOutcome<ContactState> {
+/** In range if any phone hears it. A tag last known to be gone stays gone until one does. */
+export function standingAt(
+  state: ContactState,
+  at: number,
+): 'inRange' | 'outOfRange' | 'unwatched' {
+  if (isHeard(state, at)) {
+    return 'inRange';
+  }
+  const [newest] = Object.values(state.phones).sort((a, b) => b.at - a.at);
+  return newest?.hears === false ? 'outOfRange' : 'unwatched';
+}
+
+export function noteWord(
+  state: ContactState,
+  reading: Omit<Sample, 'kind'>,
+): RuleOutcome<ContactState> {
   const { at } = reading;
   const { deviceId, steady, place } = witnessOf(reading);
   const before = state.phones[deviceId];
@@ -84,7 +104,7 @@ export const contactLossRule = <Config>({
   event,
   kinds: ['presence'],
   messages,
-  start: () => ({ phones: {}, loss: null, lastPlace: null }),
+  start: () => NO_CONTACT_YET,
 
   onReading: noteWord,
   // A loss is reported once its grace is over, by when another phone may have spoken.

@@ -4,6 +4,7 @@ import { armedSince, armRecords, MotionConfig } from './arming';
 import { movementRule } from './movementRule';
 
 export * from './arming';
+export { movementRule };
 
 export const lostWhileArmedRule = contactLossRule<MotionConfig>({
   event: 'lostContact',
