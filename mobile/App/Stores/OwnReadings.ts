@@ -14,7 +14,11 @@ function merged(samples: Sample[]): Sample[] {
  * What this phone has queued or heard in a range, oldest first. Uploaded ones stay, so that none
  * blinks out between the upload and the next fetch.
  */
-export function useOwnReadings(sensorId: string, kind: ReadingKind, { from, to }: TimeRange) {
+export function useOwnReadings(
+  sensorId: string,
+  kind: ReadingKind | undefined,
+  { from, to }: TimeRange,
+) {
   const { readings, queue } = useHousehold();
   const source = `${sensorId} ${kind}`;
   const [own, setOwn] = useState({ source, samples: NONE });
