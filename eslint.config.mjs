@@ -5,6 +5,9 @@ import typescript from 'typescript-eslint';
 const app = folder => `./mobile/App/${folder}`;
 const mayNotImport = (folder, forbidden) => ({ target: app(folder), from: forbidden.map(app) });
 
+const notInHermes = 'Hermes, the engine on phones, lacks this, though Node and browsers have it.';
+const missingIntl = ['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'];
+
 export default [
   { ignores: ['**/dist', '**/build', 'mobile/android', 'mobile/ios', '**/test-results'] },
   ...reactNative,
@@ -58,5 +61,34 @@ export default [
   {
     files: ['mobile/App/Services/**'],
     rules: { 'no-restricted-imports': ['error', 'react'] },
+  },
+  {
+    files: ['core/src/**', 'mobile/App/**'],
+    ignores: ['**/*.web.{ts,tsx}', 'mobile/App/Services/Device/{Browser,Pretend}/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...['TextDecoder', 'Buffer', 'crypto', 'document', 'localStorage', 'location'].map(
+          name => ({ name, message: notInHermes }),
+        ),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingIntl.map(property => ({ object: 'Intl', property, message: notInHermes })),
+        ...['toSorted', 'formatRange'].map(property => ({ property, message: notInHermes })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="@date-fns/tz"]',
+          message: 'It needs longOffset, which Hermes lacks. Use the zone helpers in core/time.',
+        },
+        {
+          selector:
+            'Property[key.name=/^(signDisplay|notation|dayPeriod|timeZoneName)$/] > Literal',
+          message: 'This Intl option is missing or wrong in Hermes on one of the two platforms.',
+        },
+      ],
+    },
   },
 ];

@@ -11,6 +11,11 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+/* The build rewrites light-dark() into variables that only this declaration sets. */
+:root {
+  color-scheme: light dark;
+}
+
 /* A narrow window is the device itself, with the simulator in a drawer. */
 body {
   --bar: 32px;
