@@ -1,8 +1,10 @@
+import { alertsFeature } from './alerts';
 import { authFeature } from './auth';
 import { exportFeature } from './export';
 import type { Feature } from './feature';
 import { householdFeature } from './household';
 import { listeningFeature } from './listening';
+import { liveFeature } from './live';
 import { passkeysFeature } from './passkeys';
 import { previewFeature } from './preview';
 import { readingsFeature } from './readings';
@@ -21,4 +23,6 @@ export const features: Feature[] = [
   seriesFeature,
   exportFeature,
   listeningFeature,
+  alertsFeature,
+  liveFeature,
 ];

@@ -17,6 +17,15 @@ export const changeSettings = route({
   reply: Sensor,
 });
 
+export const rehearseRule = route({
+  method: 'POST',
+  path: '/settings/:sensorId/rehearsal',
+  summary: 'Count the alerts that a rule would have raised in the last week. Nothing is saved',
+  params: OfSensor,
+  body: v.object({ event: Id, change: SettingsChange }),
+  reply: v.object({ readings: v.number(), alerts: v.number() }),
+});
+
 export const listConfigHistory = route({
   method: 'GET',
   path: '/settings/:sensorId/history',

@@ -1,7 +1,7 @@
-import { changeSettings } from '@sensor-companion/core/api';
+import { changeSettings, rehearseRule } from '@sensor-companion/core/api';
 import type { SettingsChange } from '@sensor-companion/core/model';
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 import { isRefusal } from '../Services/Api';
 import { useHousehold, useRuntime } from './RuntimeProvider';
 
@@ -31,4 +31,26 @@ export function useChangeSettings(sensorId: string) {
     },
     onSuccess: sensor => sensors.put(sensor),
   });
+}
+
+const TYPING_PAUSE_MS = 250;
+
+/** How often a rule would have alerted in the last week. Asked once the edits pause. */
+export function useRehearsal(sensorId: string, event: string, change: SettingsChange | null) {
+  const { api } = useRuntime();
+  const wanted = JSON.stringify(change);
+  const [asked, setAsked] = useState(wanted);
+  useEffect(() => {
+    const timer = setTimeout(() => setAsked(wanted), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
+
+  const body = { event, change: JSON.parse(asked) };
+  const { data, isError, isPlaceholderData } = useQuery({
+    queryKey: ['rehearsal', sensorId, body],
+    queryFn: ({ signal }) => api.call(rehearseRule, { params: { sensorId }, body }, { signal }),
+    enabled: body.change !== null,
+    placeholderData: keepPreviousData,
+  });
+  return { result: data, failed: isError, current: asked === wanted && !isPlaceholderData };
 }

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { addSensor, RouteRequest } from '@sensor-companion/core/api';
 import { limits } from '@sensor-companion/core/model';
-import { applySettingsChange, defaultSettings } from '@sensor-companion/core/sensorTypes';
+import { defaultSettings } from '@sensor-companion/core/sensorTypes';
 import type { Server } from '../feature';
-import { invalid, overLimit } from '../http/errors';
+import { overLimit } from '../http/errors';
 import type { Caller } from '../http/handle';
+import { settingsOrRefuse } from './checkSettings';
 import { insertSensor, lockSensor, saveSensor, type StoredSensor } from './store';
 
 type NewSensor = RouteRequest<typeof addSensor>['body'];
@@ -16,13 +17,10 @@ export function attachSensor(
   { hardwareId, type, protocol, model, firmware, pairing, batteryPct, ...change }: NewSensor,
 ): Promise<StoredSensor> {
   const { accountId } = caller;
-  const checked = applySettingsChange(type, defaultSettings(type, change.name), {
+  const settings = settingsOrRefuse(type, defaultSettings(type, change.name), {
     mainDeviceId: caller.deviceId,
     ...change,
   });
-  if (checked.problems) {
-    throw invalid(checked.problems[0].message, checked.problems[0].field);
-  }
   const hardware = (known?: StoredSensor) => ({
     protocol: protocol ?? known?.protocol ?? null,
     model: model ?? known?.model ?? null,
@@ -56,7 +54,7 @@ export function attachSensor(
       hardwareId,
       type,
       createdAt: clock.now(),
-      settings: checked.settings,
+      settings,
       listenedSince: null,
       eventOnly: 0,
       latest: {},

@@ -1,3 +1,4 @@
+import alerts from './alerts.json';
 import charts from './charts.json';
 import common from './common.json';
 import connection from './connection.json';
@@ -7,9 +8,12 @@ import history from './history.json';
 import home from './home.json';
 import preview from './preview.json';
 import sensorTypes from './sensorTypes.json';
+import settings from './settings.json';
+import setup from './setup.json';
 import signIn from './signIn.json';
 
 export const en = {
+  alerts,
   charts,
   common,
   connection,
@@ -19,5 +23,7 @@ export const en = {
   home,
   preview,
   sensorTypes,
+  settings,
+  setup,
   signIn,
 };

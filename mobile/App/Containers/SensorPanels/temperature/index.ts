@@ -1,12 +1,36 @@
+import { alertRuleOf, ruleStateOf } from '@sensor-companion/core/rules';
+import { limitOn, sideBroken, sides, temperatureRule } from '@sensor-companion/core/sensorTypes';
 import type { SensorPanel } from '../SensorPanel';
 import { temperatureCharts } from './charts';
+import { SetupLimits } from './LimitFields';
+import { RehearsedLimits } from './RehearsedLimits';
+import { presetDetail, setupSentence } from './setupWording';
+import { TemperatureAdvanced } from './TemperatureAdvanced';
 
 export const temperaturePanel: SensorPanel = {
   ...temperatureCharts,
   headline(sensor, { t, format }) {
     const reading = sensor.latest.temperature;
-    return reading
-      ? { text: format.sensorTemperature(reading.value, sensor) }
-      : { text: t('home.noReading'), tone: 'muted' };
+    if (!reading) {
+      return { text: t('home.noReading'), tone: 'muted' };
+    }
+    const text = format.sensorTemperature(reading.value, sensor);
+    const limits = alertRuleOf(sensor, temperatureRule);
+    if (!limits.enabled || sides.every(side => limitOn(limits, side) === null)) {
+      return { text };
+    }
+    const side = sideBroken(reading.value, sensor.calibrationOffset, limits);
+    if (side === null) {
+      return { text, status: { text: t('settings.limits.inRange'), tone: 'good' } };
+    }
+    const settleUntil = ruleStateOf(sensor.ruleStates, temperatureRule)?.settleUntil ?? 0;
+    return Date.parse(reading.at) < settleUntil
+      ? { text, status: { text: t('settings.limits.settling'), tone: 'muted' } }
+      : { text, tone: 'bad', status: { text: t(`settings.limits.${side}`), tone: 'bad' } };
   },
+  setupSentence,
+  presetDetail,
+  Fields: SetupLimits,
+  ruleFields: { [temperatureRule.event]: RehearsedLimits },
+  AdvancedFields: TemperatureAdvanced,
 };

@@ -1,0 +1,2 @@
+export { useInitialSetup } from './presets';
+export { QuickSetup } from './QuickSetup';

@@ -1,0 +1,39 @@
+import { readingKinds } from '@sensor-companion/core/model';
+import { silenceRule } from '@sensor-companion/core/rules';
+import { sensorTypeOf } from '@sensor-companion/core/sensorTypes';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fold } from '../../Components/Fold';
+import type { Delivery } from '../../Services/Collector/Collector';
+import { panelOf } from '../SensorPanels';
+import type { SettingsFieldsProps } from '../SensorPanels/SensorPanel';
+import { IntervalField } from './IntervalField';
+import { RuleFields } from './RuleFields';
+
+interface Props extends SettingsFieldsProps {
+  type: string;
+  intervalDelivery?: Delivery;
+  children?: ReactNode;
+}
+
+const FOLDED_FIELDS = /^(reportIntervalSec|calibrationOffset|rules\.silence\.)|\.delayMin$/;
+
+/** The fold that quick setup and Settings share. It cannot be closed over an error. */
+export function AdvancedFields({ type, intervalDelivery, children, ...form }: Props) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const { signals, rules } = sensorTypeOf(type);
+  const OwnFields = panelOf(type).AdvancedFields;
+  const measures = Object.values(signals).some(kind => readingKinds[kind].nature === 'measurement');
+  const hasInterval = measures || (intervalDelivery ?? 'onPhone') !== 'onPhone';
+  const canFallSilent = rules.includes(silenceRule) && !form.sensor?.eventOnly;
+  const hasError = Object.keys(form.errors).some(field => FOLDED_FIELDS.test(field));
+  return (
+    <Fold title={t('settings.advanced')} open={open || hasError} onToggle={setOpen}>
+      {hasInterval && <IntervalField {...form} delivery={intervalDelivery} />}
+      {OwnFields && <OwnFields {...form} />}
+      {canFallSilent && <RuleFields {...form} type={type} rule={silenceRule} />}
+      {children}
+    </Fold>
+  );
+}

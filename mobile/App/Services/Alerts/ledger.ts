@@ -1,0 +1,127 @@
+import type { RaisedAlert } from '@sensor-companion/core/rules';
+import { MINUTE, type Clock } from '@sensor-companion/core/time';
+import * as v from 'valibot';
+import type { Bookmark } from '../Live';
+import type { KeyValueStore } from '../Storage/KeyValueStore';
+import { keptValue } from './keptValue';
+
+const EPISODES_KEPT = 500;
+/** Two phones that hear one sensor date the same excursion this far apart at most. */
+const SAME_EPISODE_MS = 2 * MINUTE;
+
+export type Origin = 'phone' | 'server';
+export type SensorAlert = RaisedAlert & { sensorId: string };
+
+const Numbers = v.record(v.string(), v.number());
+const Stored = v.object({
+  version: v.optional(v.literal(1), 1),
+  caughtUpAt: v.optional(v.number()),
+  /** Oldest first. `awaits` is the side that has not yet raised it. */
+  episodes: v.optional(
+    v.array(
+      v.object({
+        key: v.string(),
+        topic: v.string(),
+        at: v.number(),
+        awaits: v.optional(v.picklist(['phone', 'server'])),
+      }),
+    ),
+    () => [],
+  ),
+  /** When the OS is to show each episode, by sensor and key. */
+  scheduled: v.optional(v.record(v.string(), Numbers), () => ({})),
+  mutedUntil: v.optional(Numbers, () => ({})),
+});
+
+export const keyOf = ({ sensorId, event, episode }: Omit<SensorAlert, 'late'>) =>
+  `${sensorId}/${event}/${episode}`;
+
+export type Ledger = ReturnType<typeof createLedger>;
+
+/** What this phone has told its user, kept through restarts so that nothing is told twice. */
+export function createLedger(storage: KeyValueStore, clock: Clock, userId: string) {
+  const {
+    value: kept,
+    restored,
+    save,
+    erase,
+  } = keptValue(storage, `alerts.told.${userId}`, Stored);
+  let bookmarkSavedAt = 0;
+
+  function remember(entry: (typeof kept.episodes)[number]) {
+    kept.episodes = [...kept.episodes, entry].slice(-EPISODES_KEPT);
+  }
+
+  function countWhatTheOsShowed(sensorId: string) {
+    const scheduled = kept.scheduled[sensorId] ?? {};
+    for (const [key, at] of Object.entries(scheduled).filter(([, due]) => due <= clock.now())) {
+      remember({ key, topic: '', at });
+      delete scheduled[key];
+    }
+  }
+
+  const bookmark: Bookmark = {
+    read: () => restored.then(() => kept.caughtUpAt ?? clock.now()),
+    move(at) {
+      kept.caughtUpAt = at;
+      if (at - bookmarkSavedAt > MINUTE) {
+        bookmarkSavedAt = at;
+        save();
+      }
+    },
+  };
+
+  return {
+    // A phone that has just signed in is not told of the past.
+    restored: restored.then(() => bookmark.move(kept.caughtUpAt ?? clock.now())),
+    bookmark,
+    erase,
+    has: (key: string) => kept.episodes.some(entry => entry.key === key),
+
+    /** True the first time that an episode is met, whoever raised it. */
+    admit(alert: SensorAlert, origin: Origin): boolean {
+      const { sensorId, event, message, at } = alert;
+      const [key, topic] = [keyOf(alert), `${sensorId}/${event}/${message}`];
+      countWhatTheOsShowed(sensorId);
+      const same = kept.episodes.find(entry => entry.key === key);
+      const twin =
+        same ??
+        kept.episodes.find(
+          entry =>
+            entry.awaits === origin &&
+            entry.topic === topic &&
+            Math.abs(entry.at - at) <= SAME_EPISODE_MS,
+        );
+      if (!twin) {
+        remember({ key, topic, at, awaits: origin === 'phone' ? 'server' : 'phone' });
+      } else if (twin.awaits === origin) {
+        delete twin.awaits;
+        // The server's name for it is the one that polls will bring again.
+        twin.key = origin === 'server' ? key : twin.key;
+      } else {
+        return false;
+      }
+      save();
+      return !twin;
+    },
+
+    hasScheduled: (sensorId: string) => sensorId in kept.scheduled,
+    setScheduled(sensorId: string, times: Record<string, number>) {
+      countWhatTheOsShowed(sensorId);
+      kept.scheduled[sensorId] = times;
+      save();
+    },
+
+    mutes: () => kept.mutedUntil,
+    setMute(sensorId: string, until: number) {
+      const mutes = Object.entries({ ...kept.mutedUntil, [sensorId]: until });
+      kept.mutedUntil = Object.fromEntries(mutes.filter(([, end]) => end > clock.now()));
+      save();
+    },
+
+    forget(sensorId: string) {
+      delete kept.scheduled[sensorId];
+      save();
+    },
+  };
+}

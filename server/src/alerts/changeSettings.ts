@@ -1,0 +1,63 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { changeSettings, RouteRequest } from '@sensor-companion/core/api';
+import { DAY } from '@sensor-companion/core/time';
+import type { Transaction } from '../database/types';
+import type { Server } from '../feature';
+import { findDevices } from '../household/devices';
+import { invalid } from '../http/errors';
+import type { Caller } from '../http/handle';
+import { settingsOrRefuse } from '../sensors/checkSettings';
+import { lockSensor, saveSensor, type StoredSensor } from '../sensors/store';
+import { recordConfig } from './configHistory';
+import type { Judge } from './judge';
+
+const WRITES_REMEMBERED_MS = DAY;
+
+async function assertOwnDevice(tx: Transaction, accountId: string, deviceId: string) {
+  if (!(await findDevices(tx.db, accountId)).some(({ id }) => id === deviceId)) {
+    throw invalid('That phone is not signed in to this household.', 'mainDeviceId');
+  }
+}
+
+async function isFirstTry({ db }: Transaction, sensorId: string, writeId: string, at: number) {
+  await db
+    .deleteFrom('settingsWrites')
+    .where('sensorId', '=', sensorId)
+    .where('at', '<', at - WRITES_REMEMBERED_MS)
+    .execute();
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('settingsWrites')
+    .values({ sensorId, writeId, at })
+    .onConflict(conflict => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
+}
+
+export const writeSettings = (
+  { database, clock }: Server,
+  judge: Judge,
+  { caller, params, body }: RouteRequest<typeof changeSettings> & { caller: Caller },
+): Promise<StoredSensor> =>
+  database.transaction(async tx => {
+    const { writeId, ...change } = body;
+    const sensor = await lockSensor(tx, caller.accountId, params.sensorId);
+    const at = clock.now();
+    if (writeId && !(await isFirstTry(tx, sensor.id, writeId, at))) {
+      return sensor;
+    }
+    const previousSettings = sensor.settings;
+    sensor.settings = settingsOrRefuse(sensor.type, previousSettings, change);
+    if (isDeepStrictEqual(sensor.settings, previousSettings)) {
+      return sensor;
+    }
+    const { config, mainDeviceId } = sensor.settings;
+    if (mainDeviceId !== null && mainDeviceId !== previousSettings.mainDeviceId) {
+      await assertOwnDevice(tx, caller.accountId, mainDeviceId);
+    }
+    if (!isDeepStrictEqual(config, previousSettings.config)) {
+      await recordConfig(tx.db, sensor.id, { at, userId: caller.userId, config });
+    }
+    await judge(tx, sensor, { previousSettings });
+    await saveSensor(tx, sensor);
+    return sensor;
+  });

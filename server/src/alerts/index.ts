@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import {
+  changeSettings,
+  listConfigHistory,
+  listNotifications,
+  pollNotifications,
+  rehearseRule,
+  sendTestAlert,
+} from '@sensor-companion/core/api';
+import { TEST_EVENT } from '@sensor-companion/core/model';
+import { ruleOf } from '@sensor-companion/core/sensorTypes';
+import { toIso } from '@sensor-companion/core/time';
+import type { Feature } from '../feature';
+import { invalid } from '../http/errors';
+import { settingsOrRefuse } from '../sensors/checkSettings';
+import { getSensor, lockSensor, toWireSensor } from '../sensors/store';
+import { writeSettings } from './changeSettings';
+import { findConfigHistory, recordConfig } from './configHistory';
+import { createDeadlineTimer } from './deadlines';
+import { createJudge, type Judge } from './judge';
+import { pageOfNotifications, pushedSince, storeNotification } from './notifications';
+import { rehearseWeek } from './rehearse';
+import { createAlertTables } from './tables';
+
+export const alertsFeature: Feature = {
+  migrations: { '040-alerts': createAlertTables },
+  register(server) {
+    const { handle, database, hooks, clock } = server;
+    const deadlines = createDeadlineTimer(server, (tx, sensor) => judge(tx, sensor));
+    const judge: Judge = createJudge(server, deadlines.wakeAt);
+    server.app.addHook('onReady', async () => deadlines.start());
+    server.onClose(deadlines.stop);
+
+    hooks.sensorAdded.add(async (tx, { sensor, caller: { userId } }) => {
+      const { createdAt: at, settings } = sensor;
+      await recordConfig(tx.db, sensor.id, { at, userId, config: settings.config });
+      await judge(tx, sensor);
+    });
+    hooks.readingsStored.add((tx, { sensor, samples }) => judge(tx, sensor, { readings: samples }));
+    hooks.contactChanged.add((tx, { sensor }) => judge(tx, sensor));
+
+    handle(changeSettings, async call => toWireSensor(await writeSettings(server, judge, call)));
+
+    handle(rehearseRule, async ({ caller, params, body: { event, change } }) => {
+      const sensor = await getSensor(database.db, caller.accountId, params.sensorId);
+      const rule = ruleOf(sensor.type, event);
+      if (!rule) {
+        throw invalid('This sensor has no such event.', 'event');
+      }
+      const draft = settingsOrRefuse(sensor.type, sensor.settings, change);
+      return rehearseWeek(server, sensor, rule, draft);
+    });
+
+    handle(listConfigHistory, async ({ caller, params, query: { from, to } }) => {
+      const { id } = await getSensor(database.db, caller.accountId, params.sensorId);
+      const range = { from: Date.parse(from), to: to ? Date.parse(to) : undefined };
+      const versions = await findConfigHistory(database.db, id, range);
+      return { versions: versions.map(version => ({ ...version, at: toIso(version.at) })) };
+    });
+
+    handle(listNotifications, ({ caller, query }) =>
+      pageOfNotifications(database.db, caller.accountId, query),
+    );
+
+    handle(pollNotifications, async ({ caller, query }) => ({
+      at: toIso(clock.now()),
+      notifications: await pushedSince(database.db, caller, Date.parse(query.since)),
+    }));
+
+    handle(sendTestAlert, ({ caller: { accountId, deviceId }, body }) =>
+      database.transaction(async tx => {
+        const sensor = await lockSensor(tx, accountId, body.sensorId);
+        const [at, episode, message] = [clock.now(), randomUUID(), 'This is a test alert.'];
+        const alert = { event: TEST_EVENT, episode, at, message, late: false };
+        await storeNotification(tx, sensor, alert, { pushedAt: at, deviceId });
+        return { episode };
+      }),
+    );
+  },
+};

@@ -1,0 +1,48 @@
+import type { Sample, SensorSettings } from '@sensor-companion/core/model';
+import { CONFIG_LOOKBACK_MS } from '@sensor-companion/core/rules';
+import { evaluateRules } from '@sensor-companion/core/sensorTypes';
+import type { Transaction } from '../database/types';
+import type { Server } from '../feature';
+import type { StoredSensor } from '../sensors/store';
+import { findConfigHistory } from './configHistory';
+import { storeNotification } from './notifications';
+
+interface News {
+  readings?: Sample[];
+  previousSettings?: SensorSettings;
+}
+
+/** Runs a locked sensor's rules and stores their alerts. The caller saves the sensor. */
+export type Judge = (tx: Transaction, sensor: StoredSensor, news?: News) => Promise<void>;
+
+const unheardSince = ({ listenedSince, eventOnly, lastSeenAt }: StoredSensor) =>
+  listenedSince === null || eventOnly ? null : Math.max(listenedSince, lastSeenAt ?? 0);
+
+export const createJudge =
+  ({ clock, hooks }: Server, wakeAt: (deadline: number) => void): Judge =>
+  async (tx, sensor, news = {}) => {
+    const { settings, ruleStates: states } = sensor;
+    const now = clock.now();
+    const oldest = Math.min(now, sensor.deadlineAt ?? now, news.readings?.[0]?.at ?? now);
+    const configHistory =
+      Object.keys(settings.config).length > 0
+        ? await findConfigHistory(tx.db, sensor.id, { from: oldest - CONFIG_LOOKBACK_MS })
+        : undefined;
+    const input = { now, settings, states, configHistory, unheardSince: unheardSince(sensor) };
+    const { alerts, deadline, states: next } = evaluateRules(sensor.type, input, news);
+    sensor.ruleStates = next;
+    sensor.deadlineAt = deadline;
+    if (deadline !== null) {
+      tx.afterCommit(() => wakeAt(deadline));
+    }
+
+    // A long backlog keeps every notice, but a phone buzzes only for the last of each event.
+    const lastOfEvent = new Map(alerts.map(alert => [alert.event, alert]));
+    for (const alert of alerts) {
+      const pushedAt = !alert.late || lastOfEvent.get(alert.event) === alert ? now : null;
+      const notification = await storeNotification(tx, sensor, alert, { pushedAt });
+      if (notification) {
+        await hooks.alertRaised.run(tx, { sensor, notification });
+      }
+    }
+  };

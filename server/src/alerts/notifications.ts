@@ -1,0 +1,130 @@
+import { randomUUID } from 'node:crypto';
+import type { Selectable } from 'kysely';
+import type { listNotifications, RouteRequest } from '@sensor-companion/core/api';
+import { createFormatter } from '@sensor-companion/core/format';
+import type { Notification } from '@sensor-companion/core/model';
+import { alertRuleOf, createAlertWording, type RaisedAlert } from '@sensor-companion/core/rules';
+import { ruleOf } from '@sensor-companion/core/sensorTypes';
+import { SECOND, toIso } from '@sensor-companion/core/time';
+import type { Queries, Tables, Transaction } from '../database/types';
+import type { Caller } from '../http/handle';
+import type { StoredSensor } from '../sensors/store';
+
+declare module '../database/accountEvents' {
+  interface AccountEvents {
+    /** Small enough to travel whole, which spares each server a read. */
+    notificationRaised: { notification: Notification; deviceId: string | null };
+  }
+}
+
+const PAGE_ROWS = 200;
+/** A transaction may commit this long after it took its time. */
+const POLL_OVERLAP_MS = 15 * SECOND;
+
+const format = createFormatter({
+  languageTag: 'en-GB',
+  timeZone: 'UTC',
+  uses24HourClock: true,
+  temperatureUnit: 'celsius',
+});
+const word = createAlertWording({
+  ...format,
+  date: (at, style) => `${format.date(at, style)} UTC`,
+});
+
+function messageOf({ type, settings }: StoredSensor, alert: RaisedAlert): string {
+  const rule = ruleOf(type, alert.event);
+  const unit = settings.unit ?? (rule && alertRuleOf(settings, rule).thresholdUnit);
+  return (rule && unit && word(rule, alert, unit)) ?? alert.message;
+}
+
+const toWire = (row: Omit<Selectable<Tables['notifications']>, 'key'>): Notification => ({
+  id: row.id,
+  sensorId: row.sensorId,
+  event: row.event,
+  message: row.message,
+  at: toIso(row.at),
+  episode: row.episode,
+  messageKey: row.messageKey,
+  values: JSON.parse(row.values),
+  late: row.late === 1,
+});
+
+/** Undefined when the episode has its notification already. */
+export async function storeNotification(
+  tx: Transaction,
+  sensor: StoredSensor,
+  alert: RaisedAlert,
+  { pushedAt, deviceId = null }: { pushedAt: number | null; deviceId?: string | null },
+): Promise<Notification | undefined> {
+  const { accountId } = sensor;
+  const row = {
+    id: randomUUID(),
+    accountId,
+    sensorId: sensor.id,
+    event: alert.event,
+    episode: alert.episode,
+    message: messageOf(sensor, alert),
+    messageKey: alert.message,
+    values: JSON.stringify(alert.values ?? {}),
+    late: Number(alert.late),
+    at: alert.at,
+    pushedAt,
+    deviceId,
+  };
+  const { numInsertedOrUpdatedRows } = await tx.db
+    .insertInto('notifications')
+    .values(row)
+    .onConflict(conflict => conflict.columns(['sensorId', 'event', 'episode']).doNothing())
+    .executeTakeFirstOrThrow();
+  if (!numInsertedOrUpdatedRows) {
+    return undefined;
+  }
+  const notification = toWire(row);
+  if (pushedAt !== null) {
+    tx.publish(accountId, { type: 'notificationRaised', notification, deviceId });
+  }
+  return notification;
+}
+
+const ofAccount = (db: Queries, accountId: string) =>
+  db.selectFrom('notifications').selectAll().where('accountId', '=', accountId);
+
+export async function pageOfNotifications(
+  db: Queries,
+  accountId: string,
+  { sensorId, from, to, cursor }: RouteRequest<typeof listNotifications>['query'],
+) {
+  let query = ofAccount(db, accountId).where('deviceId', 'is', null);
+  query = sensorId ? query.where('sensorId', '=', sensorId) : query;
+  query = from ? query.where('at', '>=', Date.parse(from)) : query;
+  query = to ? query.where('at', '<', Date.parse(to)) : query;
+  if (cursor) {
+    const [at = 0, key = 0] = cursor.split('_').map(Number);
+    query = query.where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('at', 'key'), '<', tuple(at, key)),
+    );
+  }
+  const rows = await query
+    .orderBy('at', 'desc')
+    .orderBy('key', 'desc')
+    .limit(PAGE_ROWS + 1)
+    .execute();
+  const last = rows.length > PAGE_ROWS ? rows[PAGE_ROWS - 1] : undefined;
+  return {
+    notifications: rows.slice(0, PAGE_ROWS).map(toWire),
+    nextCursor: last ? `${last.at}_${last.key}` : null,
+  };
+}
+
+/** The newest page of them, oldest first. */
+export async function pushedSince(db: Queries, { accountId, deviceId }: Caller, since: number) {
+  const rows = await ofAccount(db, accountId)
+    .where('pushedAt', '>=', since - POLL_OVERLAP_MS)
+    .where(({ eb, or }) => or([eb('deviceId', 'is', null), eb('deviceId', '=', deviceId)]))
+    .orderBy('pushedAt', 'desc')
+    .orderBy('key', 'desc')
+    .limit(PAGE_ROWS)
+    .execute();
+  return rows.reverse().map(toWire);
+}

@@ -1,0 +1,57 @@
+import type { AccountEvent } from '../database/accountEvents';
+import type { Server } from '../feature';
+import { findSensors, toWireSensor } from '../sensors/store';
+import { tell, type Phones } from './phones';
+
+/** Passes what happens in a household, on any server, to its phones on this one. */
+export function createForwarder({ database, log }: Server, phones: Phones) {
+  const changed = new Map<string, Set<string>>();
+
+  async function sendChangedSensors(accountId: string) {
+    const ids = [...(changed.get(accountId) ?? [])];
+    changed.delete(accountId);
+    try {
+      for (const sensor of await findSensors(database.db, accountId, ids)) {
+        tell(phones.ofAccount(accountId), { type: 'sensor', sensor: toWireSensor(sensor) });
+      }
+    } catch (err) {
+      log.error({ err }, 'Could not send a changed sensor');
+      phones.ofAccount(accountId).forEach(({ socket }) => socket.terminate());
+    }
+  }
+
+  /** The sensors of one upload are read in one query. */
+  function noteChanged(accountId: string, sensorId: string) {
+    const ids = changed.get(accountId) ?? new Set();
+    if (ids.size === 0) {
+      changed.set(accountId, ids);
+      queueMicrotask(() => void sendChangedSensors(accountId));
+    }
+    ids.add(sensorId);
+  }
+
+  return (accountId: string, event: AccountEvent) => {
+    const household = phones.ofAccount(accountId);
+    if (household.length === 0) {
+      return;
+    }
+    switch (event.type) {
+      case 'sensorChanged':
+        return noteChanged(accountId, event.sensorId);
+      case 'sensorRemoved':
+        return tell(household, event);
+      case 'notificationRaised': {
+        const { notification, deviceId } = event;
+        const userIds = [...new Set(household.map(phone => phone.userId))];
+        return deviceId === null
+          ? void phones.push.send(userIds, notification)
+          : tell(phones.ofDevice(accountId, deviceId), { type: 'notification', notification });
+      }
+      case 'deviceRemoved':
+        phones.ofDevice(accountId, event.deviceId).forEach(({ socket }) => socket.terminate());
+        return tell(household, { type: 'event', event });
+      default:
+        return tell(household, { type: 'event', event });
+    }
+  };
+}

@@ -1,0 +1,62 @@
+import type { WebSocket } from '@fastify/websocket';
+import * as v from 'valibot';
+import { PhoneMessage } from '@sensor-companion/core/api';
+import { MINUTE, SECOND, toIso } from '@sensor-companion/core/time';
+import type { Server } from '../feature';
+import { tell, type Phone, type Phones } from './phones';
+import { redeemPushToken } from './pushTokens';
+
+const HELLO_WITHIN_MS = 10 * SECOND;
+const IDLE_MS = MINUTE;
+const POLICY_VIOLATION = 1008;
+
+const Incoming = v.pipe(v.string(), v.parseJson(), PhoneMessage);
+
+export function serveSocket(server: Server, phones: Phones, socket: WebSocket) {
+  const { clock, log } = server;
+  let phone: Phone | undefined;
+  let greeted = false;
+  let stopWaiting = clock.after(HELLO_WITHIN_MS, () => socket.terminate());
+
+  // A protocol ping is answered by the phone's OS, even while the app's own timers stand still.
+  function noteAlive() {
+    if (phone) {
+      stopWaiting();
+      stopWaiting = clock.after(IDLE_MS, () => {
+        stopWaiting = clock.after(IDLE_MS, () => socket.terminate());
+        socket.ping();
+      });
+    }
+  }
+
+  async function greet(pushToken: string) {
+    const holder = await redeemPushToken(server, pushToken);
+    if (!holder) {
+      socket.close(POLICY_VIOLATION, 'Register for a new push token.');
+    } else if (socket.readyState === socket.OPEN) {
+      phones.ofDevice(holder.accountId, holder.deviceId).forEach(old => old.socket.terminate());
+      phone = { ...holder, socket };
+      phones.add(phone);
+      noteAlive();
+      tell([phone], { type: 'ready' });
+    }
+  }
+
+  socket.on('pong', noteAlive);
+  socket.on('close', () => stopWaiting());
+  socket.on('message', data => {
+    const { success, output } = v.safeParse(Incoming, data.toString());
+    if (success && output.type === 'ping' && phone) {
+      noteAlive();
+      tell([phone], { type: 'pong', at: toIso(clock.now()) });
+    } else if (success && output.type === 'hello' && !greeted) {
+      greeted = true;
+      greet(output.pushToken).catch((err: unknown) => {
+        log.error({ err }, 'Could not open a socket');
+        socket.terminate();
+      });
+    } else {
+      socket.close(POLICY_VIOLATION, 'Send one hello, then pings.');
+    }
+  });
+}
