@@ -19,7 +19,8 @@ export function timeWords(format: AppFormat, now: number) {
 
   return {
     day,
-    time,
+    /** Named after the day on which it ends. */
+    night: ({ from, to }: TimeRange): string => `${day(to)}, ${time(from)}–${time(to)}`,
     days: ({ from, to }: TimeRange): string => days(from, to - 1),
     moment: (at: number): string => `${day(at)}, ${time(at)}`,
     exactMoment: (at: number): string =>

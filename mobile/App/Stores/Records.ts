@@ -23,7 +23,7 @@ const recordsKey = (sensorId: string) => [...historyKey(sensorId), 'records'];
 function useFetchedRecords<Item>(
   sensorId: string,
   kind: Readable<Item>,
-  key: TimeRange | 'recent',
+  key: TimeRange | 'recent' | 'aroundNow',
   range: TimeRange,
 ) {
   const { api, clock } = useRuntime();
@@ -55,6 +55,16 @@ function useFetchedRecords<Item>(
 /** Nights, doses and so on in a range, with what this phone has heard since they were fetched. */
 export const useRecords = <Item>(sensor: Sensor, kind: Readable<Item>, { from, to }: TimeRange) =>
   useFetchedRecords(sensor.id, kind, { from, to }, { from, to });
+
+/** For a chart: a little more than its range, so that a moving or zoomed one seldom needs a fetch. */
+export function useRecordsAround<Item>(sensor: Sensor, kind: Readable<Item>, shown: TimeRange) {
+  const today = Math.floor(useRuntime().clock.now() / DAY) * DAY;
+  const aroundNow = { from: today - RECENT.back, to: today + RECENT.ahead };
+  const days = { from: Math.floor(shown.from / DAY) * DAY, to: Math.ceil(shown.to / DAY) * DAY };
+  const isAroundNow = days.from >= aroundNow.from && days.to <= aroundNow.to;
+  const range = isAroundNow ? aroundNow : days;
+  return useFetchedRecords(sensor.id, kind, isAroundNow ? 'aroundNow' : days, range);
+}
 
 /** The last few days and the week ahead, under one key, so that they outlast midnight offline. */
 export function useRecentRecords<Item>(sensor: Sensor, kind: Readable<Item>, since = Infinity) {

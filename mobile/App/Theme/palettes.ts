@@ -17,6 +17,8 @@ export const lightPalette = {
   grid: '#E8E8E8',
   /** Shades time without data, and lets the grid show through. */
   gap: '#10101010',
+  /** Shades time that is special: armed, or a wake window. */
+  shade: '#F8B13238',
   outline: '#767676',
   link: '#2563B8',
   good: '#1E7F2E',
@@ -50,6 +52,7 @@ export const darkPalette: Palette = {
   hairline: '#3D3D3D',
   grid: '#2C2C2C',
   gap: '#FFFFFF14',
+  shade: '#F8B13229',
   outline: '#8C8C8C',
   link: '#8AB8FA',
   good: '#66CC78',

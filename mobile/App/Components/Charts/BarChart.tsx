@@ -1,5 +1,6 @@
 import type { TimeRange } from '@sensor-companion/core/time';
 import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 import { extentOf, overlaps, type Plot } from '../../Helpers/Charts/plot';
 import { box } from '../../Helpers/Charts/shapes';
@@ -29,7 +30,8 @@ export interface Bars {
 
 interface Props extends ChartProps {
   bars: Bars;
-  summary: string;
+  /** Added to the spoken summary. */
+  findings?: string;
   emptyText: string;
   children?: ReactNode;
 }
@@ -37,7 +39,8 @@ interface Props extends ChartProps {
 const totalOf = ({ counts }: Column) => counts.reduce((sum, count) => sum + count, 0);
 
 /** Counts per stretch of time, stacked. */
-export function BarChart({ bars, emptyText, ...frame }: Props) {
+export function BarChart({ bars, emptyText, findings, ...frame }: Props) {
+  const { t } = useTranslation();
   const format = useFormat();
   const { range, now } = frame.view;
   const { layers, shade } = bars;
@@ -83,8 +86,11 @@ export function BarChart({ bars, emptyText, ...frame }: Props) {
       return { marks, stops, notes: shading?.notes };
     }
 
+    const [busiest] = [...columns].sort((a, b) => totalOf(b) - totalOf(a));
     return {
       draw,
+      total: bars.totalText(columns.reduce((sum, column) => sum + totalOf(column), 0)),
+      busiest: busiest && timeWords(format, now).span(busiest),
       isEmpty: columns.length === 0 && !isShaded,
       axis: axis.ticks.map(tick => ({
         share: tick / axis.max,
@@ -102,6 +108,14 @@ export function BarChart({ bars, emptyText, ...frame }: Props) {
     <ChartFrame
       {...frame}
       height={HEIGHT}
+      caption={[frame.caption, !chart.isEmpty && chart.total].filter(Boolean).join(' · ')}
+      summary={[
+        `${chart.total}.`,
+        chart.busiest && t('charts.busiest', { at: chart.busiest }),
+        findings,
+      ]
+        .filter(Boolean)
+        .join(' ')}
       axis={chart.axis}
       draw={chart.draw}
       emptyText={chart.isEmpty ? emptyText : undefined}

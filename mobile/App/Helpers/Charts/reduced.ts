@@ -11,7 +11,7 @@ import {
   type Statistics,
 } from '@sensor-companion/core/series';
 import type { TimeRange } from '@sensor-companion/core/time';
-import { contains, overlaps } from './plot';
+import { contains, overlaps, sharedMs } from './plot';
 import type { Trace } from './trace';
 
 type SpanningBucket = Bucket & TimeRange;
@@ -58,9 +58,6 @@ function statisticsOver(buckets: Bucket[]): Statistics | null {
 }
 
 const heardIn = ({ firstAt, lastAt }: Bucket): TimeRange => ({ from: firstAt, to: lastAt + 1 });
-
-const sharedMs = (one: TimeRange, other: TimeRange) =>
-  Math.min(one.to, other.to) - Math.max(one.from, other.from);
 
 /**
  * Stands in while a range loads or cannot be fetched. It takes the cached series that shows most of

@@ -1,0 +1,55 @@
+import { pressValue } from '@sensor-companion/core/model';
+import { pressPatternOf, pressPatterns } from '@sensor-companion/core/sensorTypes';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BarChart, type Bars } from '../../../Components/Charts/BarChart';
+import { useFormat } from '../../../Localization/FormatContext';
+import { usePalette } from '../../../Theme';
+import { onDashboard } from '../../Charts/onDashboard';
+import { useCounts } from '../../Charts/useCounts';
+import { useReadingEvents } from '../../Charts/useReadingEvents';
+import type { PanelChartProps, PanelCharts } from '../PanelCharts';
+
+const icons = { single: 'gesture-tap', double: 'gesture-double-tap', long: 'gesture-tap-hold' };
+
+function PressChart({ sensor, view, caption }: PanelChartProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const { series, load } = useCounts(sensor.id, 'press', view);
+
+  const bars = useMemo((): Bars => {
+    const paints = {
+      single: { color: palette.accentWash, outline: palette.accentLine },
+      double: { color: palette.accent, outline: palette.accentLine },
+      long: { color: palette.sleepDeep, outline: palette.sleepDeep },
+    };
+    return {
+      layers: pressPatterns.map(each => ({ label: t(`charts.button.${each}`), ...paints[each] })),
+      columns: series.buckets.map(({ from, to, counts }) => ({
+        from,
+        to,
+        counts: pressPatterns.map(pattern => counts?.[pressValue[pattern]] ?? 0),
+      })),
+      totalText: count => t('charts.button.count', { count, amount: format.number(count) }),
+    };
+  }, [series, palette, format, t]);
+
+  return (
+    <BarChart
+      {...{ view, load, caption, bars }}
+      title={t('charts.button.title')}
+      emptyText={t('charts.button.empty')}
+    />
+  );
+}
+
+export const buttonCharts: PanelCharts = {
+  DashboardChart: onDashboard(PressChart),
+  HistoryChart: PressChart,
+  useEvents: (sensor, range) =>
+    useReadingEvents(sensor.id, 'press', range, ({ value }, { t }) => {
+      const pattern = pressPatternOf(value) ?? 'single';
+      return { icon: icons[pattern], title: t(`history.press.${pattern}`) };
+    }),
+};

@@ -1,0 +1,104 @@
+import { presenceRecords, type PresenceSpan } from '@sensor-companion/core/sensorTypes';
+import type { TimeRange } from '@sensor-companion/core/time';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Figures, spoken } from '../../../Components/Charts/Figures';
+import { LaneChart, type Lanes } from '../../../Components/Charts/LaneChart';
+import { overlaps, sharedMs } from '../../../Helpers/Charts/plot';
+import { useFormat } from '../../../Localization/FormatContext';
+import { timeWords } from '../../../Localization/timeWords';
+import { useRecordsAround } from '../../../Stores/Records';
+import { usePalette } from '../../../Theme';
+import type { HistoryEvent, UseEvents } from '../../Charts/events';
+import { onDashboard } from '../../Charts/onDashboard';
+import type { PanelChartProps, PanelCharts } from '../PanelCharts';
+import { useWording } from '../useWording';
+
+const [IN_RANGE, OUT_OF_RANGE] = [0, 1];
+
+const spansOf = (records: PresenceSpan[]) =>
+  records.map(({ start, end, inRange }) => ({
+    from: start,
+    to: end,
+    lane: inRange ? IN_RANGE : OUT_OF_RANGE,
+  }));
+
+/** The time around and between the spans. */
+const unwatched = (spans: TimeRange[], { from, to }: TimeRange) =>
+  [...spans, { from: to }]
+    .map((next, index) => ({ from: spans[index - 1]?.to ?? from, to: next.from }))
+    .filter(gap => gap.to > gap.from);
+
+function PresenceChart({ sensor, view, caption }: PanelChartProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const { range, now } = view;
+  const { records, load } = useRecordsAround(sensor, presenceRecords, range);
+  const isLoading = load.state === 'loading';
+
+  const states = useMemo((): Lanes => {
+    const spans = spansOf(records);
+    const past = { from: range.from, to: Math.min(range.to, now) };
+    return {
+      lanes: [
+        { label: t('charts.finder.inRange'), color: palette.good },
+        { label: t('charts.finder.out'), color: palette.bad },
+      ],
+      spans,
+      shade: {
+        spans: isLoading ? [] : unwatched(spans, past),
+        label: t('charts.noData'),
+        color: palette.gap,
+      },
+    };
+  }, [records, range, now, isLoading, palette, t]);
+
+  const shownIn = (lane: number) =>
+    states.spans.filter(span => span.lane === lane && overlaps(span, range));
+  const lengthOf = (lane: number) => {
+    const ms = shownIn(lane).reduce((sum, span) => sum + sharedMs(span, range), 0);
+    return ms > 0 ? format.duration(ms) : t('charts.never');
+  };
+  const figures = [
+    { label: t('charts.finder.inRange'), value: lengthOf(IN_RANGE) },
+    { label: t('charts.finder.outOfRange'), value: lengthOf(OUT_OF_RANGE) },
+  ].map(figure =>
+    states.spans.some(span => overlaps(span, range)) ? figure : { label: figure.label },
+  );
+
+  return (
+    <LaneChart
+      {...{ view, load, caption, states }}
+      title={t('charts.finder.title')}
+      summary={spoken(figures)}
+      emptyText={t('charts.finder.empty')}
+    >
+      <Figures figures={figures} />
+    </LaneChart>
+  );
+}
+
+const useEvents: UseEvents = (sensor, range) => {
+  const { t, format, now } = useWording();
+  const { records, load } = useRecordsAround(sensor, presenceRecords, range);
+  const items = spansOf(records)
+    .filter(span => span.lane === OUT_OF_RANGE && overlaps(span, range))
+    .map(({ from, to }): HistoryEvent => ({
+      key: String(from),
+      from,
+      to,
+      describe: () => ({
+        icon: 'map-marker-off-outline',
+        title: t('history.outOfRange', { length: format.duration(to - from) }),
+        detail: timeWords(format, now).moment(from),
+      }),
+    }));
+  return { load, items: items.reverse() };
+};
+
+export const finderCharts: PanelCharts = {
+  DashboardChart: onDashboard(PresenceChart),
+  HistoryChart: PresenceChart,
+  useEvents,
+};

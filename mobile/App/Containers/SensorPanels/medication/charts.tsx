@@ -1,0 +1,130 @@
+import { doseRecords, type Dose } from '@sensor-companion/core/sensorTypes';
+import { bucketFinder, gridFor } from '@sensor-companion/core/series';
+import { DAY, type TimeRange } from '@sensor-companion/core/time';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BarChart, type Bars, type Column } from '../../../Components/Charts/BarChart';
+import { DoseGrid, type DoseMark, type DoseOutcome } from '../../../Components/Charts/DoseGrid';
+import { Figures, spoken } from '../../../Components/Charts/Figures';
+import type { AppFormat } from '../../../Localization/appFormat';
+import { useFormat } from '../../../Localization/FormatContext';
+import { timeWords } from '../../../Localization/timeWords';
+import { useRecordsAround } from '../../../Stores/Records';
+import { usePalette } from '../../../Theme';
+import type { HistoryEvent, UseEvents } from '../../Charts/events';
+import { onDashboard } from '../../Charts/onDashboard';
+import type { PanelChartProps, PanelCharts } from '../PanelCharts';
+import { useWording } from '../useWording';
+
+/** Over a longer range the grid's signs get too small, and doses are counted in bars. */
+const LONGEST_GRID = 35 * DAY;
+const MOST_BARS = 60;
+const settled: DoseOutcome[] = ['taken', 'late', 'missed'];
+
+const icons = {
+  taken: 'check-circle-outline',
+  late: 'clock-check-outline',
+  missed: 'close-circle-outline',
+  pending: 'circle-outline',
+};
+
+const marksOf = (doses: Dose[], range: TimeRange, t: TFunction, format: AppFormat) =>
+  doses
+    .filter(({ dueAt }) => dueAt >= range.from && dueAt < range.to)
+    .map(({ dueAt, time, status, late, takenAt }): DoseMark => {
+      const outcome = late ? 'late' : status;
+      const text = () =>
+        t(`history.dose.${outcome}`, { time: format.date(takenAt ?? dueAt, 'time') });
+      return { dueAt, time, outcome, text };
+    });
+
+const countOf = (doses: DoseMark[], outcome: DoseOutcome) =>
+  doses.filter(dose => dose.outcome === outcome).length;
+
+function columnsOf(doses: DoseMark[], range: TimeRange, timeZone: string): Column[] {
+  const bucketAt = bucketFinder(gridFor(range, MOST_BARS, timeZone, 7 * DAY));
+  const byBucket = new Map<TimeRange, DoseMark[]>();
+  for (const dose of doses) {
+    const bucket = bucketAt(dose.dueAt);
+    byBucket.set(bucket, [...(byBucket.get(bucket) ?? []), dose]);
+  }
+  return [...byBucket].map(([bucket, within]) => ({
+    ...bucket,
+    counts: settled.map(outcome => countOf(within, outcome)),
+  }));
+}
+
+function DoseChart({ sensor, view, caption }: PanelChartProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const { range } = view;
+  const { records, load } = useRecordsAround(sensor, doseRecords, range);
+  const doses = useMemo(() => marksOf(records, range, t, format), [records, range, t, format]);
+
+  const bars = useMemo((): Bars | undefined => {
+    const layers = [
+      { label: t('charts.medication.taken'), color: palette.good },
+      { label: t('charts.medication.late'), color: palette.accent },
+      { label: t('charts.medication.missed'), color: palette.badWash, outline: palette.bad },
+    ];
+    const totalText = (count: number) =>
+      t('charts.medication.count', { count, amount: format.number(count) });
+    return range.to - range.from > LONGEST_GRID
+      ? { layers, totalText, columns: columnsOf(doses, range, format.reader.timeZone) }
+      : undefined;
+  }, [doses, range, palette, format, t]);
+
+  const due = doses.length - countOf(doses, 'pending');
+  const taken = due - countOf(doses, 'missed');
+  const figures = [
+    // Rounded down, so that 100 % means that none was missed.
+    { name: 'adherence', value: format.percent(Math.floor((100 * taken) / due)) } as const,
+    ...settled.map(name => ({ name, value: format.number(countOf(doses, name)) })),
+  ].map(({ name, value }) => ({
+    label: t(`charts.medication.${name}`),
+    value: due > 0 ? value : undefined,
+  }));
+
+  const chart = {
+    ...{ view, load, caption },
+    title: t('charts.medication.title'),
+    children: <Figures figures={figures} />,
+  };
+  return bars ? (
+    <BarChart
+      {...chart}
+      bars={bars}
+      findings={spoken(figures)}
+      emptyText={t('charts.medication.empty')}
+    />
+  ) : (
+    <DoseGrid {...chart} doses={doses} summary={spoken(figures)} />
+  );
+}
+
+const useEvents: UseEvents = (sensor, range) => {
+  const { t, format, now } = useWording();
+  const { records, load } = useRecordsAround(sensor, doseRecords, range);
+  const items = marksOf(records, range, t, format)
+    .filter(({ dueAt, outcome }) => outcome !== 'pending' || dueAt <= now)
+    .map(({ dueAt, outcome, text }): HistoryEvent => ({
+      key: String(dueAt),
+      from: dueAt,
+      to: dueAt,
+      describe: () => ({
+        icon: icons[outcome],
+        tone: outcome === 'missed' ? 'bad' : 'text',
+        title: text(),
+        detail: t('history.dose.due', { at: timeWords(format, now).moment(dueAt) }),
+      }),
+    }));
+  return { load, items: items.reverse() };
+};
+
+export const medicationCharts: PanelCharts = {
+  DashboardChart: onDashboard(DoseChart),
+  HistoryChart: DoseChart,
+  useEvents,
+};
