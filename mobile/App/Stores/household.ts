@@ -4,6 +4,7 @@ import { createEmitter } from '../Helpers/emitter';
 import { startReconnection } from '../Services/Api';
 import { startSavingOfflineCache, startSensorCache } from '../Services/Cache';
 import { startCollector } from '../Services/Collector';
+import { startRefreshingHistory } from '../Services/History/historyCache';
 import { openQueue, startUploader } from '../Services/Queue';
 import type { Session } from '../Services/Session';
 import type { Foundation } from './runtime';
@@ -23,6 +24,7 @@ export function startHousehold(runtime: Foundation, session: Session) {
   own(startReconnection(api, clock));
   own(startSavingOfflineCache(runtime, session.userId));
   const sensors = own(startSensorCache(api, queryClient));
+  own(startRefreshingHistory(runtime, sensors));
   const readings = createEmitter<SensorSample>();
   own(readings.subscribe(sensors.hear));
   const queue = openQueue(runtime.device, session.accountId);
