@@ -3,6 +3,7 @@ import { ListRow } from '../../Components/ListRow';
 import { Page } from '../../Components/Page';
 import { Section } from '../../Components/Section';
 import { useSensor } from '../../Stores/Sensors';
+import { LinkNotice } from '../LinkNotice/LinkNotice';
 import type { ScreenProps } from '../Root/routes';
 import { SensorGone } from '../Root/SensorGone';
 import { panelOf } from '../SensorPanels';
@@ -20,6 +21,7 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
   return (
     <Page wide title={sensor.name} onBack={navigation.goBack}>
       <DashboardHeadline sensor={sensor} />
+      <LinkNotice sensor={sensor} />
       {DashboardChart && <DashboardChart sensor={sensor} />}
       {Controls && <Controls sensor={sensor} />}
       <Section>

@@ -6,6 +6,8 @@ import dashboard from './dashboard.json';
 import device from './device.json';
 import history from './history.json';
 import home from './home.json';
+import link from './link.json';
+import pairing from './pairing.json';
 import preview from './preview.json';
 import sensorTypes from './sensorTypes.json';
 import settings from './settings.json';
@@ -21,6 +23,8 @@ export const en = {
   device,
   history,
   home,
+  link,
+  pairing,
   preview,
   sensorTypes,
   settings,

@@ -3,10 +3,10 @@ import { sensorTypeOf, sensorTypes } from '@sensor-companion/core/sensorTypes';
 import type { Device } from '../Bluetooth/Drivers';
 
 /** The types that a device can play, the default first. */
-export function typesFor({ signals, suggestedType }: Device): string[] {
+export function typesFor({ signals, suggestedType }: Device): [string, ...string[]] {
   const suggested = sensorTypeOf(suggestedType).id;
   const playable = sensorTypes.filter(type => signals.some(signal => signal in type.signals));
-  return [...new Set([suggested, ...playable.map(({ id }) => id)])];
+  return [suggested, ...playable.map(({ id }) => id).filter(id => id !== suggested)];
 }
 
 const normal = (name: string) => name.trim().toLowerCase();

@@ -261,7 +261,14 @@ export function createPairingFlow({ api, clock, radio, sensors, collector }: Par
         );
       }
     },
-    retry: () => dispatch({ type: 'retry' }),
+    retry() {
+      const now = state.get();
+      if (now.step === 'failed' && now.failure === 'staleBond') {
+        // Android may let the app drop the old bond, which saves a trip to Settings.
+        void radio.unbond(now.picked.localId);
+      }
+      dispatch({ type: 'retry' });
+    },
     back: () => dispatch({ type: 'back' }),
     leave: () => dispatch({ type: 'leave' }),
   };

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../Components/ActionButton';
+import { Notice } from '../../Components/Notice';
+import type { PairingFailure } from '../../Services/Pairing/machine';
+import { useRuntime } from '../../Stores/RuntimeProvider';
+import { StepPage, type StepProps } from './StepPage';
+
+const icons: Record<PairingFailure, string> = {
+  timeout: 'timer-sand',
+  outOfRange: 'signal-off',
+  refused: 'lock-outline',
+  staleBond: 'link-variant-off',
+  inUse: 'cellphone-link',
+  notASensor: 'help',
+  failed: 'alert-outline',
+  notLinked: 'cloud-off-outline',
+};
+
+export function FailedStep({ flow, state: { failure, picked } }: StepProps<'failed'>) {
+  const { t } = useTranslation();
+  const { device } = useRuntime();
+  const os = device.os().name;
+  const sensor = `${picked.device.model} ${picked.device.suffix}`;
+  const footer = (
+    <>
+      {failure !== 'notASensor' && <ActionButton label={t('common.retry')} onPress={flow.retry} />}
+      <ActionButton look="link" label={t('pairing.pickAnother')} onPress={flow.back} />
+    </>
+  );
+  return (
+    <StepPage part="connect" footer={footer}>
+      <Notice
+        icon={icons[failure]}
+        title={t(`pairing.failures.${failure}.title`)}
+        message={t(`pairing.failures.${failure}.message`, { sensor, how: t(`link.forget.${os}`) })}
+      >
+        {failure === 'staleBond' && os === 'android' && (
+          <ActionButton
+            look="outlined"
+            label={t('link.forget.open')}
+            onPress={() => device.permissions.openSettings('bluetoothDevices')}
+          />
+        )}
+      </Notice>
+    </StepPage>
+  );
+}

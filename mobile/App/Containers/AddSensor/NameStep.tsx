@@ -1,0 +1,114 @@
+import type { SettingsChange } from '@sensor-companion/core/model';
+import { defaultSettings } from '@sensor-companion/core/sensorTypes';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../../Components/ActionButton';
+import { AppText } from '../../Components/AppText';
+import { Banner } from '../../Components/Banner';
+import { Segments } from '../../Components/Segments';
+import { TextField } from '../../Components/TextField';
+import { useFormat } from '../../Localization/FormatContext';
+import { deliveriesOf } from '../../Services/Collector/delivery';
+import { distinctName, typesFor } from '../../Services/Pairing/choices';
+import { useSensors } from '../../Stores/Sensors';
+import { QuickSetup, useInitialSetup } from '../QuickSetup';
+import { checkDraft } from '../SettingsFields/checkDraft';
+import { PairedStatus } from './PairedStatus';
+import { StepPage, type StepProps } from './StepPage';
+import { useStyles } from './styles';
+
+/** What the user has changed. The rest follows from the sensor. */
+export interface Draft {
+  type?: string;
+  setup?: SettingsChange;
+  typedName?: string;
+  suggestedName?: string;
+}
+
+interface Props extends StepProps<'naming'> {
+  draft: Draft;
+  onEdit(change: Draft): void;
+}
+
+export function NameStep({ flow, state, draft, onEdit }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const { device, picked, saving, saveError } = state;
+
+  const types = typesFor(device);
+  const type = draft.type ?? types[0];
+  const initialSetup = useInitialSetup(type);
+  const setup = draft.setup ?? initialSetup;
+  // A sensor whose reply was lost is in the list already, and must not make its own name taken.
+  const taken = useSensors().flatMap(s => (s.hardwareId === device.hardwareId ? [] : [s.name]));
+  const name = draft.typedName ?? distinctName(draft.suggestedName ?? format.typeName(type), taken);
+  const { settings, errors } = checkDraft(type, defaultSettings(type, type), { ...setup, name });
+  const [firstError] = Object.values(errors);
+  const problem = saveError ?? (hasTriedToSave ? firstError : undefined);
+
+  function save() {
+    setHasTriedToSave(true);
+    if (firstError === undefined) {
+      void flow.save({ ...setup, type, name });
+    }
+  }
+
+  const footer = (
+    <>
+      {problem !== undefined && (
+        <Banner
+          level="problem"
+          icon="alert-circle-outline"
+          title={t('pairing.name.notSaved')}
+          detail={problem}
+        />
+      )}
+      <ActionButton label={t('common.save')} busy={saving} onPress={save} />
+    </>
+  );
+  const { temperature } = device;
+  return (
+    <StepPage part="name" footer={footer}>
+      <PairedStatus
+        state={state}
+        value={temperature === null ? null : format.sensorTemperature(temperature, settings)}
+      />
+      <TextField
+        label={t('pairing.name.label')}
+        value={name}
+        error={name === '' && !hasTriedToSave ? null : errors.name}
+        selectTextOnFocus
+        returnKeyType="done"
+        onChangeText={typedName => onEdit({ typedName })}
+      />
+      {types.length > 1 && (
+        <View style={styles.stack}>
+          <AppText aria-hidden variant="small" tone="muted">
+            {t('pairing.name.useAs')}
+          </AppText>
+          <Segments
+            label={t('pairing.name.useAs')}
+            options={types.map(value => ({ value, label: format.typeName(value) }))}
+            value={type}
+            onChange={chosen =>
+              chosen !== type &&
+              onEdit({ type: chosen, setup: undefined, suggestedName: undefined })
+            }
+          />
+        </View>
+      )}
+      <QuickSetup
+        key={type}
+        type={type}
+        value={setup}
+        onChange={changed => onEdit({ type, setup: changed })}
+        onSuggestName={suggestedName => onEdit({ suggestedName })}
+        liveValue={temperature ?? undefined}
+        link={deliveriesOf(settings, picked.driver.traits(device.pairing), null)}
+      />
+    </StepPage>
+  );
+}

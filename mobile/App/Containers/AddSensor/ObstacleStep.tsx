@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../Components/ActionButton';
+import { AppText } from '../../Components/AppText';
+import { Notice } from '../../Components/Notice';
+import type { Obstacle } from '../../Services/Bluetooth/Readiness';
+import { useObstacle } from '../LinkNotice/useObstacle';
+import { StepPage } from './StepPage';
+
+interface Props {
+  obstacle: Obstacle;
+  /** Given where the app cannot tell by itself that the obstacle has gone. */
+  onRetry?: () => void;
+}
+
+export function ObstacleStep({ obstacle, onRetry }: Props) {
+  const { t } = useTranslation();
+  const { goBack } = useNavigation();
+  const { remedy, alternative, ...notice } = useObstacle(obstacle);
+  const resumes = !onRetry && obstacle !== 'notAsked' && obstacle !== 'unsupported';
+  const footer = (
+    <>
+      {remedy ? (
+        <ActionButton {...remedy} />
+      ) : (
+        <ActionButton look="outlined" label={t('common.close')} onPress={goBack} />
+      )}
+      {alternative && <ActionButton look="link" {...alternative} />}
+      {onRetry && <ActionButton look="link" label={t('common.retry')} onPress={onRetry} />}
+    </>
+  );
+  return (
+    <StepPage footer={footer}>
+      <Notice {...notice}>
+        {resumes && (
+          <AppText variant="small" tone="muted" centered>
+            {t('pairing.resumes')}
+          </AppText>
+        )}
+      </Notice>
+    </StepPage>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../Components/AppText';
+import { Icon } from '../../Components/Icon';
+import { useFormat } from '../../Localization/FormatContext';
+import type { StateAt } from '../../Services/Pairing/machine';
+import { size } from '../../Theme';
+import { useStyles } from './styles';
+
+export function PairedStatus({ state, value }: { state: StateAt<'naming'>; value: string | null }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const { model, suffix, firmware, batteryPct } = state.device;
+  const isLost = state.contact === 'lost';
+  const facts = [
+    firmware !== null && t('pairing.name.firmware', { firmware }),
+    batteryPct !== null && t('pairing.name.battery', { level: format.number(batteryPct) }),
+  ].filter(Boolean);
+  return (
+    <View>
+      <View style={styles.status}>
+        <Icon
+          name={isLost ? 'signal-off' : 'check-circle'}
+          size={size.rowIcon}
+          tone={isLost ? 'muted' : 'good'}
+        />
+        <View style={styles.statusText}>
+          <AppText aria-live="polite">{t(`pairing.name.${state.contact}`)}</AppText>
+          <AppText variant="caption" tone="muted">{`${model} ${suffix}`}</AppText>
+        </View>
+        {value !== null && <AppText variant="value">{value}</AppText>}
+      </View>
+      <AppText variant="caption" tone="muted" style={styles.facts}>
+        {isLost ? t('pairing.name.lostHint') : facts.join(' · ')}
+      </AppText>
+    </View>
+  );
+}

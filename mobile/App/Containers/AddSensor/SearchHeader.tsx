@@ -1,0 +1,46 @@
+import { SECOND } from '@sensor-companion/core/time';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../Components/AppText';
+import { Radar } from '../../Components/Pairing/Radar';
+import { useObservable } from '../../Helpers/useObservable';
+import type { PairingFlow } from '../../Services/Pairing/flow';
+import { useNow } from '../../Stores/useNow';
+import { useStyles } from './styles';
+
+function Countdown({ flow }: { flow: PairingFlow }) {
+  const { t } = useTranslation();
+  const leftMs = useObservable(flow.searchEndsAt) - useNow(SECOND);
+  return t('pairing.find.secondsLeft', { count: Math.max(1, Math.round(leftMs / SECOND)) });
+}
+
+interface Props {
+  flow: PairingFlow;
+  /** How many new sensors the search found, once it has ended. */
+  found: number | null;
+}
+
+/** It never shrinks, so the rows stay under the finger when its words change. */
+export const SearchHeader = memo(({ flow, found }: Props) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [minHeight, setMinHeight] = useState(0);
+  return (
+    <View
+      style={[styles.intro, { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
+    >
+      <Radar icon="bluetooth" active={found === null} />
+      <AppText role="heading" aria-level={2} aria-live="polite" variant="heading" centered>
+        {found === null ? t('pairing.find.searching') : t('pairing.find.found', { count: found })}
+      </AppText>
+      <AppText variant="small" tone="muted" centered>
+        {t('pairing.find.instruction')}
+      </AppText>
+      <AppText variant="smallStrong" tone="muted" centered>
+        {found === null ? <Countdown flow={flow} /> : t('pairing.find.ended')}
+      </AppText>
+    </View>
+  );
+});

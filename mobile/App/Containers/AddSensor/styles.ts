@@ -1,0 +1,40 @@
+import { corner, size, space, themedStyles } from '../../Theme';
+
+export const useStyles = themedStyles(palette => ({
+  fill: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  stack: { gap: space.xs },
+
+  list: { paddingHorizontal: space.s },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  intro: { gap: space.s, paddingHorizontal: space.s, paddingVertical: space.m },
+  candidate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m - space.xs,
+    padding: space.s,
+    minHeight: 64,
+    borderRadius: corner.control,
+  },
+  lit: { backgroundColor: palette.accentBand },
+  hairline: { height: 1, marginHorizontal: space.s, backgroundColor: palette.hairline },
+  detail: { flexDirection: 'row', gap: space.xs },
+  badge: {
+    paddingHorizontal: space.s,
+    borderRadius: corner.round,
+    backgroundColor: palette.accent,
+  },
+  signal: { minWidth: 48, alignItems: 'center' },
+
+  help: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.m },
+  helpText: { flex: 1, minWidth: 180, gap: 2 },
+
+  centre: { flexGrow: 1, justifyContent: 'center', gap: space.m },
+  stages: { alignSelf: 'center', gap: space.m, paddingVertical: space.m },
+  stageMark: { width: 32, alignItems: 'center' },
+
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
+  facts: { marginLeft: size.rowIcon + space.s },
+  statusText: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+}));
