@@ -18,8 +18,8 @@ export interface ServerOptions {
   extraFeatures?: Feature[];
 }
 
-export interface RunningServer extends Server {
-  /** The address that it listens on. */
+export interface BuiltServer extends Server {
+  /** The address that it listens on, once it does. */
   url: string;
   /** Lets requests under way finish, then closes the database. */
   close(): Promise<void>;
@@ -52,13 +52,14 @@ function createApp({ tls, trustProxy, logLevel }: Settings): FastifyInstance {
   return app;
 }
 
-export async function startServer(options: ServerOptions): Promise<RunningServer> {
+/** A server with its database and routes, which does not listen yet. */
+export async function buildServer(options: ServerOptions): Promise<BuiltServer> {
   const { settings, clock = systemClock, print = console.log, extraFeatures = [] } = options;
   const app = createApp(settings);
   const database = await openDatabase(settings.database, app.log);
   const stops: (() => void | Promise<void>)[] = [database.close];
 
-  const server: RunningServer = {
+  const server: BuiltServer = {
     ...createRouter(app, request => server.authenticate(request)),
     app,
     database,
@@ -91,7 +92,18 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     for (const feature of all) {
       await feature.register(server);
     }
-    server.url = await app.listen({ host: settings.host, port: settings.port });
+    return server;
+  } catch (error) {
+    await server.close();
+    throw error;
+  }
+}
+
+export async function startServer(options: ServerOptions): Promise<BuiltServer> {
+  const server = await buildServer(options);
+  const { host, port } = options.settings;
+  try {
+    server.url = await server.app.listen({ host, port });
     return server;
   } catch (error) {
     await server.close();

@@ -1,0 +1,42 @@
+import Sqlite from 'better-sqlite3';
+import { startServer, type BuiltServer } from '../server';
+import { readSettings, SetupError, type Settings } from '../settings';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+/**
+ * Two servers on one SQLite file would miss each other's events. The lock lasts as long as the
+ * process, and the system frees it after a crash.
+ */
+export function lockDatabase({ database }: Settings) {
+  if ('file' in database) {
+    const lock = new Sqlite(`${database.file}.lock`, { timeout: 0 });
+    try {
+      lock.exec('pragma journal_mode = memory; begin exclusive');
+    } catch {
+      throw new SetupError(`Another server is using ${database.file}. Stop that one first.`);
+    }
+    process.on('exit', () => lock.close());
+  }
+}
+
+export function closeOnSignal(server: BuiltServer) {
+  const stop = (signal: string) => {
+    server.log.info({ signal }, 'Shutting down');
+    setTimeout(() => server.app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    return server.close();
+  };
+  // npm passes on the signal that the terminal has already sent, so a second one is ignored.
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => void (stopping ??= stop(signal)));
+  }
+}
+
+export async function serve() {
+  const settings = readSettings(process.env);
+  lockDatabase(settings);
+  const server = await startServer({ settings });
+  closeOnSignal(server);
+  server.print(`Sensor Companion is serving at ${server.publicUrl()}`);
+}
