@@ -8,6 +8,7 @@ import { liveFeature } from './live';
 import { passkeysFeature } from './passkeys';
 import { previewFeature } from './preview';
 import { readingsFeature } from './readings';
+import { recordsFeature } from './records';
 import { sensorsFeature } from './sensors';
 import { seriesFeature } from './series';
 import { statusFeature } from './status';
@@ -21,6 +22,7 @@ export const features: Feature[] = [
   sensorsFeature,
   readingsFeature,
   seriesFeature,
+  recordsFeature,
   exportFeature,
   listeningFeature,
   alertsFeature,

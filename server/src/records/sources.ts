@@ -1,0 +1,31 @@
+import type { RecordKind, RecordSources } from '@sensor-companion/core/sensorTypes';
+import type { TimeRange } from '@sensor-companion/core/time';
+import { findConfigHistory } from '../alerts/configHistory';
+import { readRange } from '../readings/rows';
+import { trackOf, type Source } from '../readings/track';
+import type { StoredSensor } from '../sensors/store';
+
+/** All that the records of a range are derived from. */
+export async function readSources(
+  source: Source,
+  sensor: StoredSensor,
+  { readingKind, marginMs }: RecordKind,
+  { from, to, now }: TimeRange & { now: number },
+): Promise<RecordSources> {
+  const range = { from: from - marginMs, to: to + marginMs };
+  const edits = await source.db
+    .selectFrom('recordEdits')
+    .select(['at', 'change'])
+    .where('sensorId', '=', sensor.id)
+    .where('at', '>=', range.from)
+    .where('at', '<', range.to)
+    .orderBy('key')
+    .execute();
+  return {
+    now,
+    edits: edits.map(({ at, change }) => ({ at, change: JSON.parse(change) })),
+    // To the present, since only a later version says when an earlier one ended.
+    configHistory: await findConfigHistory(source.db, sensor.id, { from: range.from }),
+    readings: readingKind ? await readRange(trackOf(source, sensor, readingKind), range) : [],
+  };
+}
