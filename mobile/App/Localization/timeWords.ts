@@ -1,19 +1,22 @@
-import { MINUTE, type TimeRange } from '@sensor-companion/core/time';
-import { isSameDay, isSameYear, startOfDay } from 'date-fns';
+import { DAY, MINUTE, type TimeRange } from '@sensor-companion/core/time';
+import { isSameDay, startOfDay } from 'date-fns';
 import type { AppFormat } from './appFormat';
+
+const HALF_A_YEAR = 182 * DAY;
 
 const isMidnight = (at: number) => startOfDay(at).getTime() === at;
 
-/** Moments and ranges as a chart names them. The year is given when it is not this one. */
+/** Moments and ranges as a chart names them. The year is given where it could be in doubt. */
 export function timeWords(format: AppFormat, now: number) {
-  const day = (at: number) => format.date(at, isSameYear(at, now) ? 'weekdayDay' : 'date');
+  const isNear = (at: number) => Math.abs(now - at) < HALF_A_YEAR;
+  const day = (at: number) => format.date(at, isNear(at) ? 'weekdayDay' : 'date');
   const time = (at: number) => format.date(at, 'time');
 
   function days(first: number, last: number): string {
     if (isSameDay(first, last)) {
       return day(first);
     }
-    const style = isSameYear(first, last) && isSameYear(last, now) ? 'day' : 'date';
+    const style = isNear(first) && isNear(last) ? 'day' : 'date';
     return `${format.date(first, style)} – ${format.date(last, style)}`;
   }
 

@@ -2,7 +2,7 @@ import { getExcursions, getFirstReading } from '@sensor-companion/core/api';
 import type { ReadingKind } from '@sensor-companion/core/model';
 import type { Limits } from '@sensor-companion/core/sensorTypes';
 import type { Series, SeriesRequest } from '@sensor-companion/core/series';
-import type { TimeRange } from '@sensor-companion/core/time';
+import { DAY, type TimeRange } from '@sensor-companion/core/time';
 import { keepPreviousData, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useFormat } from '../Localization/FormatContext';
@@ -12,8 +12,11 @@ import { useLoad } from './Load';
 import { useOwnReadings } from './OwnReadings';
 import { useRuntime } from './RuntimeProvider';
 
-/** About one bucket for each point of a phone's width: 5 minutes of a day, 30 of a week. */
-const LINE_POINTS = 360;
+/**
+ * Up to a day or two, about a bucket for each point of a phone's width. Longer ranges get fewer, so
+ * that a fridge's cycling becomes the band and does not blacken the line.
+ */
+const linePoints = (spanMs: number) => (spanMs <= 2 * DAY ? 360 : 130);
 
 interface SeriesOptions {
   points?: number;
@@ -23,7 +26,7 @@ interface SeriesOptions {
 }
 
 function useRequest(kind: ReadingKind, { from, to }: TimeRange, options: SeriesOptions) {
-  const { points = LINE_POINTS, minStepMs } = options;
+  const { points = linePoints(to - from), minStepMs } = options;
   const { timeZone } = useFormat().reader;
   return useMemo(
     (): SeriesRequest => ({ kind, from, to, points, timeZone, minStepMs }),

@@ -39,7 +39,7 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
   const words = timeWords(useFormat(), view.now);
   const labelHeight = lineHeightOf(useLabelSize()) + space.xs;
   const [width, setWidth] = useState(0);
-  const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
+  const [heading, setHeading] = useState({ width: 0, height: HEADER_HEIGHT });
   const height = Math.round(chart.height * Math.max(1, Math.min(width / PHONE_WIDTH, MOST_GROWTH)));
   const span = words.span(view.range);
   const isEmpty = emptyText !== undefined;
@@ -47,11 +47,8 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
 
   return (
     <View testID="chart" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <View
-        style={styles.header}
-        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-      >
-        <View style={styles.heading}>
+      <View style={styles.header}>
+        <View style={styles.heading} onLayout={event => setHeading(event.nativeEvent.layout)}>
           <AppText variant="smallStrong">{title}</AppText>
           <AppText variant="caption" tone="muted">
             {view.zoomed ? span : caption}
@@ -69,7 +66,8 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
       <View style={{ height: height + labelHeight }}>
         {width > 0 && (
           <PlotArea
-            {...{ view, width, height, headerHeight }}
+            {...{ view, width, height }}
+            readoutRoom={{ height: heading.height, width: view.zoomed ? heading.width : width }}
             axis={isEmpty ? [] : chart.axis}
             draw={chart.draw}
             summary={`${title}, ${span}. ${finding}`}
@@ -86,5 +84,5 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
 
 const styles = StyleSheet.create({
   header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: space.s },
-  heading: { flex: 1, paddingBottom: space.s },
+  heading: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingBottom: space.s },
 });

@@ -24,7 +24,7 @@ const NOWHERE = -1;
 interface Props {
   plot: Plot;
   gutter: number;
-  headerHeight: number;
+  readoutRoom: { width: number; height: number };
   stops: CursorStop[];
   summary: string;
   control: ChartControl;
@@ -32,7 +32,7 @@ interface Props {
 }
 
 /** The surface that takes all input, with the cursor and its readout. Only this renders while reading. */
-export function Cursor({ plot, gutter, headerHeight, stops, summary, control, touch }: Props) {
+export function Cursor({ plot, gutter, readoutRoom, stops, summary, control, touch }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const surface = useMouseAndKeys(control);
@@ -40,7 +40,7 @@ export function Cursor({ plot, gutter, headerHeight, stops, summary, control, to
   const stopYs = useMemo(() => stops.map(stop => stop.y ?? NOWHERE), [stops]);
   const [index, setIndex] = useState(NOWHERE);
   const bubbleWidth = useSharedValue(0);
-  const fullWidth = gutter + plot.width;
+  const fullWidth = readoutRoom.width;
 
   const selected = useDerivedValue(() => {
     const x = pointerX.get();
@@ -84,7 +84,7 @@ export function Cursor({ plot, gutter, headerHeight, stops, summary, control, to
         aria-hidden
         style={[
           styles.cover,
-          { left: -gutter, top: -headerHeight, height: headerHeight },
+          { left: -gutter, top: -readoutRoom.height, ...readoutRoom },
           !readout && styles.unseen,
         ]}
       >
@@ -132,7 +132,7 @@ export function Cursor({ plot, gutter, headerHeight, stops, summary, control, to
 }
 
 const useStyles = themedStyles(palette => ({
-  cover: { position: 'absolute', right: 0, backgroundColor: palette.page },
+  cover: { position: 'absolute', backgroundColor: palette.page },
   unseen: { opacity: 0, pointerEvents: 'none' },
   bubble: {
     position: 'absolute',

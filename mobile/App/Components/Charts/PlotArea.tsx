@@ -15,13 +15,14 @@ interface Props {
   view: ChartView;
   width: number;
   height: number;
-  headerHeight: number;
+  /** The part of the heading that the readout covers. */
+  readoutRoom: { width: number; height: number };
   axis: AxisLabel[];
   summary: string;
   draw(plot: Plot): Drawing;
 }
 
-export function PlotArea({ view, width, height, headerHeight, axis, summary, draw }: Props) {
+export function PlotArea({ view, width, height, readoutRoom, axis, summary, draw }: Props) {
   const fontSize = useLabelSize();
   const gutter = Math.max(0, ...axis.map(({ text }) => textWidth(text, fontSize) + space.s));
   const { from, to } = view.range;
@@ -53,7 +54,7 @@ export function PlotArea({ view, width, height, headerHeight, axis, summary, dra
         </View>
         {drawing.guides && <Guides plot={plot} guides={drawing.guides} />}
       </View>
-      <Cursor {...{ plot, gutter, headerHeight, stops, summary, control, touch }} />
+      <Cursor {...{ plot, gutter, readoutRoom, stops, summary, control, touch }} />
     </View>
   );
 }

@@ -92,8 +92,13 @@ export function drawLines(plot: Plot, scene: LineScene): Drawing {
   const { id, trace, axis, high, low, palette, t } = scene;
   const yOf = (value: number) => plot.y((value - axis.min) / (axis.max - axis.min));
   const { line, band, dots } = tracePaths(trace, plot, yOf);
-  const label = t('charts.noDataStacked');
-  const gaps = drawShade(plot, { spans: trace.gaps, label, color: palette.gap }, 'middle');
+  const isAlone = scene.comparisons.length === 0;
+  const label = t(isAlone ? 'charts.noDataStacked' : 'charts.noData');
+  const gaps = drawShade(
+    plot,
+    { spans: trace.gaps, label, color: palette.gap },
+    isAlone ? 'middle' : 'top',
+  );
 
   // A gradient with hard edges colours what lies outside the limits, without a clip or a mask.
   const edge = (limit: Limit | undefined, otherwise: number) =>
@@ -122,7 +127,7 @@ export function drawLines(plot: Plot, scene: LineScene): Drawing {
   const [linePaint, bandPaint] = [`url(#${id}line)`, `url(#${id}band)`];
 
   const last = trace.points.at(-1);
-  const current = last && scene.now - last.to < CURRENT_MS && scene.now >= last.from;
+  const current = last && scene.now - last.lastAt < CURRENT_MS && last.lastAt < plot.range.to;
   const rings = scene.extremes.map(({ at, value }) => disc(plot.x(at), yOf(value), 2.5)).join('');
 
   const marks = (
@@ -159,7 +164,7 @@ export function drawLines(plot: Plot, scene: LineScene): Drawing {
       />
       <Path testID="extremes" d={rings} fill={palette.page} stroke={linePaint} strokeWidth={1.25} />
       <Path testID="dots" d={dots} fill={linePaint} />
-      {current && <Path d={disc(plot.x(last.at), yOf(last.mean), 4)} fill={linePaint} />}
+      {current && <Path d={disc(plot.x(last.lastAt), yOf(last.mean), 4)} fill={linePaint} />}
     </>
   );
 

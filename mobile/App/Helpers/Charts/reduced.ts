@@ -133,10 +133,13 @@ export function traceOf(reduced: Reduced, { now, convert, shiftMs = 0 }: TraceOp
       return [];
     }
     const [at, value] = [point.at + shiftMs, convert(point.value)];
-    return [{ at, from: at, to: at + 1, min: value, mean: value, max: value, count: 1 }];
+    return [
+      { at, lastAt: at, from: at, to: at + 1, min: value, mean: value, max: value, count: 1 },
+    ];
   };
   const inside = reduced.buckets.map(bucket => ({
     at: (bucket.firstAt + bucket.lastAt) / 2 + shiftMs,
+    lastAt: bucket.lastAt + shiftMs,
     from: bucket.from + shiftMs,
     to: bucket.to + shiftMs,
     min: convert(bucket.min),

@@ -88,7 +88,7 @@ function ticksAt(step: Step, range: TimeRange, options: TickOptions): TimeTick[]
     const tick = step.nth(origin, index);
     const at = tick.getTime();
     const labelAt = step.centred ? at + DAY / 2 : at;
-    if (labelAt > range.to) {
+    if (labelAt >= range.to) {
       return ticks;
     }
     // An hour that a clock change skips lands on the next one.

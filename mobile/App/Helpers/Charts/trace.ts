@@ -4,7 +4,9 @@ import { disc, point } from './shapes';
 
 /** One reading, or the readings of one bucket, in the unit that is shown. */
 export interface TracePoint extends TimeRange {
+  /** Halfway between its first reading and its last. */
   at: number;
+  lastAt: number;
   min: number;
   mean: number;
   max: number;
@@ -17,24 +19,38 @@ export interface Trace {
   gaps: TimeRange[];
 }
 
+/** Carries a run on from the middles of its end buckets to their outermost readings. */
+function toItsEnds(run: TracePoint[], before?: TimeRange, after?: TimeRange): TracePoint[] {
+  const [first, last] = [run[0], run[run.length - 1]];
+  if (!first || !last) {
+    return run;
+  }
+  const start = Math.max(2 * first.at - first.lastAt, before?.to ?? -Infinity);
+  const end = Math.min(last.lastAt, after?.from ?? Infinity);
+  return [
+    ...(start < first.at ? [{ ...first, at: start }] : []),
+    ...run,
+    ...(end > last.at ? [{ ...last, at: end }] : []),
+  ];
+}
+
 /** The stretches that may be joined by a line: none crosses a gap. */
 export function runsOf({ points, gaps }: Trace): TracePoint[][] {
   const breaks = gaps.map(middleOf);
-  const runs: TracePoint[][] = [];
+  const byGapsPassed = new Map<number, TracePoint[]>();
   let passed = 0;
   for (const next of points) {
-    const before = passed;
     while ((breaks[passed] ?? Infinity) < next.at) {
       passed++;
     }
-    const run = passed === before && runs[runs.length - 1];
+    const run = byGapsPassed.get(passed);
     if (run) {
       run.push(next);
     } else {
-      runs.push([next]);
+      byGapsPassed.set(passed, [next]);
     }
   }
-  return runs;
+  return [...byGapsPassed].map(([index, run]) => toItsEnds(run, gaps[index - 1], gaps[index]));
 }
 
 /** The points in a range, and one on each side so that the line reaches the edges. */
@@ -63,7 +79,10 @@ export function tracePaths(trace: Trace, plot: Plot, yOf: (value: number) => num
     const along = (level: 'min' | 'mean' | 'max') =>
       run.map((each, index) => point(xs[index] ?? 0, yOf(each[level])));
     const dotted = (radius: number) =>
-      run.map((each, index) => disc(xs[index] ?? 0, yOf(each.mean), radius)).join('');
+      run
+        .filter(({ at }) => at >= plot.range.from && at < plot.range.to)
+        .map(({ at, mean }) => disc(plot.x(at), yOf(mean), radius))
+        .join('');
 
     if (run.length > 1) {
       paths.line += `M${along('mean').join('L')}`;

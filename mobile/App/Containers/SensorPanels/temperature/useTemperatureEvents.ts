@@ -1,5 +1,6 @@
 import { limitOn } from '@sensor-companion/core/sensorTypes';
 import { fromCelsius } from '@sensor-companion/core/units';
+import { overlaps } from '../../../Helpers/Charts/plot';
 import { gapsUntil } from '../../../Helpers/Charts/reduced';
 import { timeWords } from '../../../Localization/timeWords';
 import { useExcursions } from '../../../Stores/Events';
@@ -32,8 +33,14 @@ export const useTemperatureEvents: UseEvents = (sensor, range) => {
       }),
     }),
   }));
+  const firstAt = series.buckets[0]?.firstAt;
   const gaps = (series.exact ? gapsUntil(series, now) : [])
-    .map(gap => ({ from: Math.max(gap.from, range.from), to: Math.min(gap.to, range.to) }))
+    .filter(gap => overlaps(gap, range))
+    // The series cuts its gaps to the range, and a row tells the whole length.
+    .map(({ from, to }) => ({
+      from: from === range.from && firstAt !== from ? (series.before?.at ?? from) : from,
+      to: to === range.to ? (series.after?.at ?? to) : to,
+    }))
     .map(({ from, to }): HistoryEvent => ({
       key: `gap ${from}`,
       from,
