@@ -9,8 +9,6 @@ import type { User } from './tables';
 declare module '../database/accountEvents' {
   interface AccountEvents {
     deviceRemoved: { deviceId: string };
-    /** Its members, devices or invitations. */
-    householdChanged: Record<never, never>;
   }
 }
 
@@ -62,6 +60,5 @@ export async function enrolDevice(
     .values({ id, userId, ...fields })
     .onConflict(conflict => conflict.column('id').doUpdateSet(fields))
     .execute();
-  tx.publish(accountId, { type: 'householdChanged' });
   return grantTo(context, { accountId, userId, deviceId: id, role, email, ...tokens });
 }

@@ -55,7 +55,7 @@ export const householdFeature: Feature = {
         if (!open.some(({ id }) => id === params.id)) {
           throw notFound('This household has no such invitation.');
         }
-        await deleteInvitation(tx, accountId, params.id);
+        await deleteInvitation(tx.db, params.id);
       }),
     );
 
@@ -71,7 +71,6 @@ export const householdFeature: Feature = {
         }
         await signOutDevices(tx, accountId, ({ userId }) => userId === member.id);
         await tx.db.deleteFrom('users').where('id', '=', member.id).execute();
-        tx.publish(accountId, { type: 'householdChanged' });
       }),
     );
 
@@ -80,7 +79,6 @@ export const householdFeature: Feature = {
         if ((await signOutDevices(tx, accountId, ({ id }) => id === params.id)) === 0) {
           throw notFound('This household has no such device.');
         }
-        tx.publish(accountId, { type: 'householdChanged' });
       }),
     );
   },

@@ -3,7 +3,7 @@ import { toIso } from '@sensor-companion/core/time';
 import { issueLink } from '../auth/emailLinks';
 import { spendEmailQuota } from '../auth/emailQuota';
 import { deliverLink } from '../auth/mailer';
-import type { Queries, Transaction } from '../database/types';
+import type { Queries } from '../database/types';
 import type { Server } from '../feature';
 import { invalid } from '../http/errors';
 import type { Caller } from '../http/handle';
@@ -27,9 +27,8 @@ export async function findInvitations(db: Queries, accountId: string, now: numbe
   return rows.map(toWire);
 }
 
-export async function deleteInvitation(tx: Transaction, accountId: string, id: string) {
-  await tx.db.deleteFrom('emailLinks').where('id', '=', id).execute();
-  tx.publish(accountId, { type: 'householdChanged' });
+export async function deleteInvitation(db: Queries, id: string) {
+  await db.deleteFrom('emailLinks').where('id', '=', id).execute();
 }
 
 /** The reply is the same whether or not the address has an account elsewhere. */
@@ -50,18 +49,17 @@ export async function invite(
     const open = await findInvitations(tx.db, accountId, clock.now());
     const earlier = open.find(invitation => invitation.email === email);
     if (earlier) {
-      await deleteInvitation(tx, accountId, earlier.id);
+      await deleteInvitation(tx.db, earlier.id);
     } else {
       assertRoomForOneMore(members.length + open.length);
     }
     await spendEmailQuota(server, tx, email, ip);
-    tx.publish(accountId, { type: 'householdChanged' });
     return issueLink(server, tx.db, email, caller.userId);
   });
   try {
     await deliverLink(server, link, caller.email);
   } catch (error) {
-    await database.transaction(tx => deleteInvitation(tx, accountId, link.id));
+    await deleteInvitation(database.db, link.id);
     throw error;
   }
   return toWire(link);

@@ -8,6 +8,7 @@ import { Page } from '../../Components/Page';
 import { useReadOnly } from '../../Stores/Connection';
 import { useSensorIds, useSensorsStatus } from '../../Stores/Sensors';
 import type { ScreenProps } from '../Root/routes';
+import { StatusBanners } from '../Status/StatusBanners';
 import { SensorGrid } from './SensorGrid';
 import { useStyles } from './styles';
 
@@ -63,7 +64,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     >
       <SensorGrid
         sensorIds={sensorIds}
-        header={<View style={styles.banners} />}
+        header={
+          <View style={styles.banners}>
+            <StatusBanners />
+          </View>
+        }
         empty={withoutCards[status]}
         onOpen={open}
       />

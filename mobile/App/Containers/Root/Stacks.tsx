@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AccountScreen } from '../Account/AccountScreen';
 import { DashboardScreen } from '../Dashboard/DashboardScreen';
 import { HistoryScreen } from '../History/HistoryScreen';
 import { HomeScreen } from '../Home/HomeScreen';
@@ -22,6 +23,7 @@ export function SignedInStack() {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
     </Stack.Navigator>

@@ -1,3 +1,4 @@
+import account from './account.json';
 import alerts from './alerts.json';
 import charts from './charts.json';
 import common from './common.json';
@@ -15,6 +16,7 @@ import setup from './setup.json';
 import signIn from './signIn.json';
 
 export const en = {
+  account,
   alerts,
   charts,
   common,

@@ -78,7 +78,7 @@ export function startUploader({ api, clock, queue, readings }: Dependencies) {
       // The readings of a removed sensor are meant to go.
       const lost = rejected.filter(({ reason }) => !reason.startsWith('sensorId'));
       if (lost.length > 0) {
-        queue.losses.add({ rejected: lost.length, reason: lost[0]?.reason });
+        queue.losses.add({ rejected: lost.length, reason: lost[0]?.reason.replace(/^\w+: /, '') });
       }
     }
     acknowledge();
