@@ -1,52 +1,45 @@
-import * as v from 'valibot';
-import { defaultSettings, evaluateRules, sensorTypeOf } from '../../src/sensorTypes';
+import {
+  applySettingsChange,
+  defaultSettings,
+  evaluateRules,
+} from '@sensor-companion/core/sensorTypes';
+import { MINUTE } from '@sensor-companion/core/time';
 
-export const at = time => Date.parse(time);
+export const START = Date.parse('2027-01-04T12:00:00Z');
 
-/** One sensor under the rule engine. Its state goes through JSON at each step, as in a restart. */
-export function watchSensor(typeId, addedAt, config = {}, overrides = {}) {
-  const type = sensorTypeOf(typeId);
-  const settings = { ...defaultSettings(typeId, 'Test'), ...overrides };
-  const configHistory = [];
-  const readings = [];
-  const alerts = [];
-  let states = {};
-  let now = addedAt;
+export const limits = (thresholdLow, thresholdHigh, more = {}) => ({
+  rules: [{ event: 'temperature', thresholdLow, thresholdHigh, ...more }],
+});
 
-  function run(until, news = {}) {
-    now = Math.max(now, until);
-    const result = evaluateRules(typeId, { now, settings, states, configHistory }, news);
-    states = JSON.parse(JSON.stringify(result.states));
-    alerts.push(...result.alerts);
-  }
+/** A thermometer's rules, whose states go through JSON at every step as through a restart. */
+export function watchedSensor(initial = {}) {
+  const changed = (current, change) => applySettingsChange('temperature', current, change).settings;
+  let settings = changed(defaultSettings('temperature', 'Fridge'), initial);
+  let stored = '{}';
 
-  function configure(changedAt, change) {
-    settings.config = v.parse(type.config, { ...settings.config, ...change });
-    configHistory.push({ at: changedAt, userId: 'user', config: settings.config });
-    run(changedAt);
-  }
-  configure(addedAt, config);
-
-  return {
-    alerts,
-    configure,
-    passTo: run,
-    states: () => states,
-    hear(reading, arrivesAt = reading.at) {
-      readings.push(reading);
-      run(arrivesAt, { readings: [reading] });
+  const sensor = {
+    now: START,
+    unheardSince: null,
+    alerts: [],
+    run(news = {}) {
+      const { now, unheardSince } = sensor;
+      const input = { now, unheardSince, settings, states: JSON.parse(stored) };
+      const result = evaluateRules('temperature', input, news);
+      stored = JSON.stringify(result.states);
+      sensor.alerts.push(...result.alerts);
+      return result;
     },
-    records: (from, to) =>
-      type.records.derive(
-        { from, to },
-        {
-          now,
-          configHistory,
-          edits: [],
-          readings: readings
-            .filter(({ kind }) => kind === type.records.readingKind)
-            .sort((a, b) => a.at - b.at),
-        },
-      ),
+    upload: (readings, kind = 'temperature') =>
+      sensor.run({ readings: readings.map(([at, value]) => ({ at, value, kind })) }).alerts,
+    /** One a minute, as they happen. Gives the values that alerted. */
+    hear: (values, kind = 'temperature') =>
+      values.filter(value => sensor.upload([[(sensor.now += MINUTE), value]], kind).length > 0),
+    change(change) {
+      const previousSettings = settings;
+      settings = changed(settings, change);
+      sensor.run({ previousSettings });
+    },
   };
+  sensor.run();
+  return sensor;
 }
