@@ -28,6 +28,12 @@ export async function eraseAccount({ hooks }: Server, tx: Transaction, accountId
   await tx.exclusive(accountId);
   await hooks.accountRemoved.run(tx, { accountId });
   await signOutDevices(tx, accountId, () => true);
+  const emails = tx.db.selectFrom('users').select('email').where('accountId', '=', accountId);
+  await tx.db
+    .deleteFrom('emailLinks')
+    .where('email', 'in', emails)
+    .where('inviterId', 'is', null)
+    .execute();
   await tx.db.deleteFrom('accounts').where('id', '=', accountId).execute();
 }
 
