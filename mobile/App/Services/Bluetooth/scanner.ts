@@ -33,11 +33,16 @@ interface Parts {
   appState: Observable<AppState>;
 }
 
-const filterOfAllDrivers = () => ({
-  serviceUuids: drivers.flatMap(({ scanFilter }) => scanFilter.serviceUuids),
-  serviceDataUuids: drivers.flatMap(({ scanFilter }) => scanFilter.serviceDataUuids),
-  companyIds: drivers.flatMap(({ scanFilter }) => scanFilter.companyIds),
-});
+/** In front nothing is filtered, since a filter can hide a sensor that a driver would know. */
+function optionsFor(mode: ScanOptions['mode']): ScanOptions {
+  const filters = mode === 'background' ? drivers.map(({ scanFilter }) => scanFilter) : [];
+  return {
+    mode,
+    serviceUuids: filters.flatMap(filter => filter.serviceUuids),
+    serviceDataUuids: filters.flatMap(filter => filter.serviceDataUuids),
+    companyIds: filters.flatMap(filter => filter.companyIds),
+  };
+}
 
 /** The one owner of the phone's scan. It runs the keenest that anyone asks for. */
 export function createScanner({ link, clock, readiness, appState }: Parts): Scanner {
@@ -75,7 +80,7 @@ export function createScanner({ link, clock, readiness, appState }: Parts): Scan
     const scan = { mode, since, stop: () => {} };
     running = scan;
     scan.stop = link.scan(
-      { mode, ...filterOfAllDrivers() },
+      optionsFor(mode),
       sighting => requests.forEach(request => request.onSighting(sighting)),
       // Later, so that the scan that failed can be stopped even if it failed as it began.
       error => void Promise.resolve().then(() => running === scan && fail(error)),

@@ -101,10 +101,9 @@ export function createBlePlxLink(
         );
       }
       // Never null for "all": iOS release builds are reported to crash on a null argument.
-      const filter = mode === 'background' ? serviceUuids : [];
       const options = { allowDuplicates: true, scanMode: scanModes[mode] };
       manager()
-        .startDeviceScan(filter, options, (error, heard) =>
+        .startDeviceScan(serviceUuids, options, (error, heard) =>
           heard ? onSighting(toSighting(heard, onAndroid)) : fail(error),
         )
         .catch(fail);
