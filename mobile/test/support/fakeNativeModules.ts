@@ -71,7 +71,11 @@ const fakeLibraries = () => ({
     onFetchComplete: nativeEvent(),
     onFetchError: nativeEvent(),
   },
-  RNShare: { getConstants: () => ({}), isBase64File: async () => false, open: jest.fn(async () => ({ success: false })) },
+  RNShare: {
+    getConstants: () => ({}),
+    isBase64File: async () => false,
+    open: jest.fn(async () => ({ success: false })),
+  },
   Passkey: { create: jest.fn(), get: jest.fn() },
 });
 
@@ -90,7 +94,7 @@ const fakeAndroidExtras = () => ({
  */
 export function startPhone({ android = 16, withExtras = true, triggers = new Map(), before } = {}) {
   jest.resetModules();
-  globalThis.RN$Bridgeless = true;
+  globalThis.nativeCallSyncHook = jest.fn(); // Tells libraries that this is no remote debugger.
   jest.doMock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest'),
   );
