@@ -1,6 +1,7 @@
 import { jest } from '@jest/globals';
 import { randomBytes } from 'node:crypto';
 import { createFakeNotifee } from './fakeNotifee';
+import { fakePickers } from './fakePickers';
 
 const apiLevels = { 9: 28, 11: 30, 12: 31, 16: 36 };
 
@@ -50,6 +51,7 @@ function fakeKeychain() {
 }
 
 const fakeLibraries = () => ({
+  ...fakePickers(jest.fn()),
   RNPermissions: fakePermissions(),
   RNKeychainManager: fakeKeychain(),
   RNLocalize: {

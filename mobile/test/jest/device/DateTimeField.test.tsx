@@ -3,12 +3,11 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { NativeModules } from 'react-native';
 import { createAppFormat } from '../../../App/Localization/appFormat';
 import { FormatContext } from '../../../App/Localization/FormatContext';
+import { fakePickers } from '../../support/fakePickers';
 import { onAndroid, onIos } from '../../support/platformOnly';
 
 const openDialog = jest.fn();
-for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
-  NativeModules[`RNC${name}Picker`] = { open: openDialog };
-}
+Object.assign(NativeModules, fakePickers(openDialog));
 const { DateTimeField } = require('../../../App/Components/DateTimeField');
 
 // Stockholm's clocks skip 02:30 on this day, which must not move a wall-clock value.
