@@ -29,7 +29,7 @@ export function createWorld(clock: Clock, { seed = 1 } = {}) {
     part.subscribe(() => everyone.set([...devices.get(), ...crowd.get()])),
   );
 
-  const find = (id: string) => everyone.get().find(device => device.id === id);
+  const find = (id: string) => everyone.get().find(candidate => candidate.id === id);
 
   function device(id: string): SimulatedDevice {
     const found = find(id);
@@ -70,21 +70,23 @@ export function createWorld(clock: Clock, { seed = 1 } = {}) {
       device(id).setInRange(false);
       devices.set(devices.get().filter(kept => kept.id !== id));
     },
-    /** Their ids are `demo-temperature` and so on. */
-    addDemoSensors: () =>
-      demoSensors.map(({ name, type, mac, batteryPct, pairing }) =>
+    /** Adds the device of the demo household's sensor with that hardware id, if there is one to add. */
+    addDemoSensor(hardwareId: string) {
+      const sensor = demoSensors.find(demo => demo.hardwareId === hardwareId);
+      if (sensor && !find(`demo-${sensor.type}`)) {
         add({
-          model: familyModelOf(type),
-          id: `demo-${type}`,
-          label: name,
-          mac,
-          batteryPct,
+          model: familyModelOf(sensor.type),
+          id: `demo-${sensor.type}`,
+          label: sensor.name,
+          mac: sensor.mac,
+          batteryPct: sensor.batteryPct,
           rssi: -74,
-          ownerKey: pairing.ownerKey,
+          ownerKey: sensor.pairing.ownerKey,
           isDemo: true,
           logMs: HOUR,
-        }),
-      ),
+        });
+      }
+    },
     /** Fifty sensors among two hundred other advertisers. */
     setCrowd(present: boolean) {
       crowd.get().forEach(member => member.setInRange(false));
