@@ -12,7 +12,7 @@ import { blank, environmentThermometer, healthThermometer, iTag } from './Firmwa
 import type { DeviceState, Firmware, Hardware } from './Hardware';
 
 /** What a person can do to a device that makes sense for its model. */
-export type Handle = 'temperature' | 'press' | 'pressPatterns' | 'move' | 'lid' | 'sleep';
+export type Handle = 'temperature' | 'press' | 'pressPatterns' | 'move' | 'lid' | 'sleep' | 'raw';
 
 export interface Model {
   firmware(hardware: Hardware): Firmware;
@@ -93,7 +93,7 @@ const catalogue = {
     temperature: 20,
   },
   itag: { firmware: iTag, handles: ['pressPatterns'], mac: 'FF:FF:C0:12:09:AE' },
-  raw: { firmware: blank, handles: [], mac: 'E2:00:00:00:00:01' },
+  raw: { firmware: blank, handles: ['raw'], mac: 'E2:00:00:00:00:01' },
 } satisfies Record<string, Model>;
 
 export type ModelName = keyof typeof catalogue;

@@ -107,7 +107,7 @@ export function iTag(hardware: Hardware): Firmware {
 }
 
 /** Says nothing but the bytes that it is given. */
-export const blank = (hardware: Hardware): Firmware => ({
-  everyMs: hardware.get().raw ? SECOND : null,
+export const blank = (): Firmware => ({
+  everyMs: SECOND,
   advertisement: () => elements.flags,
 });

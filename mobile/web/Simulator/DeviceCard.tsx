@@ -1,0 +1,78 @@
+import { alertLevel } from '@sensor-companion/core/protocols';
+import { sensorTypeOf } from '@sensor-companion/core/sensorTypes';
+import { useMemo, useState } from 'react';
+import { Icon } from '../../App/Components/Icon';
+import { useObservable } from '../../App/Helpers/useObservable';
+import { createAppFormat } from '../../App/Localization/appFormat';
+import { i18n } from '../../App/Localization/i18n';
+import { device as browser } from '../../App/Services/Device';
+import { asSensor, models, type SimulatedDevice } from '../../App/Services/Simulator';
+import { actionsOf, DeviceControls, type DeviceProps } from './DeviceControls';
+
+const { t } = i18n;
+const format = createAppFormat(browser.locale.get());
+
+function statusOf({ device, state }: DeviceProps, isConnected: boolean) {
+  if (!device.radio.isAlive()) {
+    return state.inRange ? 'flat' : 'away';
+  }
+  if (state.alertLevel !== alertLevel.off) {
+    return state.alertLevel === alertLevel.high ? 'ringing' : 'beeping';
+  }
+  if (isConnected) {
+    return 'connected';
+  }
+  return device.radio.firmware.everyMs ? 'advertising' : 'quiet';
+}
+
+function conditionOf({ device, state }: DeviceProps) {
+  const celsius = models[device.model].handles.includes('temperature') ? device.temperature() : null;
+  return [
+    celsius !== null && format.temperature(celsius, 'celsius'),
+    state.lidOpen && t('simulator.status.lidOpen'),
+    state.sleepPhase && t(`simulator.phases.${state.sleepPhase}`),
+    state.fault && t(`simulator.faults.${state.fault}`),
+  ].filter(Boolean);
+}
+
+export function DeviceCard({ device, startsOpen }: { device: SimulatedDevice; startsOpen: boolean }) {
+  const [isOpen, setOpen] = useState(startsOpen);
+  const state = useObservable(device.state);
+  const props = { device, state };
+  const status = statusOf(props, useObservable(device.radio.peer) !== null);
+  const [action] = actionsOf(props);
+  const name = state.label ?? t(`simulator.models.${device.model}`);
+  const suffix = state.mac.slice(-5).replace(':', '');
+  const icon = useMemo(
+    () => sensorTypeOf(device.model === 'raw' ? 'unknown' : asSensor(device).type).icon,
+    [device],
+  );
+
+  return (
+    <li className={`card ${status}`} aria-label={`${name} ${suffix}`}>
+      <div className="head">
+        <button className="opener" aria-expanded={isOpen} onClick={() => setOpen(!isOpen)}>
+          <span className="disc">
+            <Icon name={state.alertLevel ? 'bell-ring' : icon} size={20} tone={state.alertLevel ? 'onAccent' : 'text'} />
+          </span>
+          <span className="words">
+            <span>
+              <b>{name}</b> <small>{suffix}</small>
+            </span>
+            <small>
+              <span className="status">{t(`simulator.status.${status}`)}</span>
+              {conditionOf(props).map(part => ` · ${part}`)}
+            </small>
+          </span>
+          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} tone="muted" />
+        </button>
+        {action && (
+          <button className="quick" onClick={action.run}>
+            {action.label}
+          </button>
+        )}
+      </div>
+      {isOpen && <DeviceControls {...props} />}
+    </li>
+  );
+}

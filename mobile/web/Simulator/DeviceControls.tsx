@@ -1,0 +1,169 @@
+import { hex } from '@scure/base';
+import { parseTypedNumber } from '@sensor-companion/core/format';
+import { readingKinds, type PressPattern, type SleepPhase } from '@sensor-companion/core/model';
+import { parseHex } from '@sensor-companion/core/protocols';
+import { roundToTenth } from '@sensor-companion/core/units';
+import type { ComponentType } from 'react';
+import { useObservable } from '../../App/Helpers/useObservable';
+import { i18n } from '../../App/Localization/i18n';
+import { faults, models, type DeviceState, type Handle, type SimulatedDevice } from '../../App/Services/Simulator';
+import { Choice, Entry, Field, Switch } from './fields';
+import { simulatedPhone, world } from './simulation';
+
+const { t } = i18n;
+
+export interface DeviceProps {
+  device: SimulatedDevice;
+  state: DeviceState;
+}
+
+const patterns: PressPattern[] = ['single', 'double', 'long'];
+const phases: (SleepPhase | null)[] = [null, 'awake', 'light', 'deep'];
+
+function TemperatureControls({ device }: DeviceProps) {
+  const celsius = roundToTenth(device.temperature() ?? 0);
+  const { min, max } = readingKinds.temperature;
+
+  function enter(text: string) {
+    const typed = parseTypedNumber(text);
+    return 'value' in typed && typed.value >= min && typed.value <= max
+      ? device.setTemperature(typed.value)
+      : t('simulator.notATemperature', { min, max });
+  }
+
+  return (
+    <>
+      <Entry label={t('simulator.temperature')} value={String(celsius)} onEnter={enter} />
+      <input
+        type="range"
+        aria-label={t('simulator.temperatureSlider')}
+        min={-30}
+        max={50}
+        step={0.5}
+        value={celsius}
+        onChange={event => device.setTemperature(event.target.valueAsNumber)}
+      />
+    </>
+  );
+}
+
+function PatternControls({ device }: DeviceProps) {
+  return (
+    <div className="field" role="group" aria-label={t('simulator.press')}>
+      <span>{t('simulator.press')}</span>
+      {patterns.map(pattern => (
+        <button key={pattern} onClick={() => device.press(pattern)}>
+          {t(`simulator.patterns.${pattern}`)}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+function SleepControls({ device, state }: DeviceProps) {
+  return (
+    <div className="field" role="group" aria-label={t('simulator.sleep')}>
+      <span>{t('simulator.sleep')}</span>
+      {phases.map(phase => (
+        <button key={phase} aria-pressed={state.sleepPhase === phase} onClick={() => device.setSleepPhase(phase)}>
+          {t(`simulator.phases.${phase ?? 'none'}`)}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+function RawControls({ device, state }: DeviceProps) {
+  function enter(text: string) {
+    const bytes = parseHex(text);
+    return bytes ? device.update({ raw: hex.encode(bytes) }) : t('simulator.notHex');
+  }
+  return <Entry label={t('simulator.raw')} value={state.raw ?? ''} onEnter={enter} />;
+}
+
+const handleControls: Partial<Record<Handle, ComponentType<DeviceProps>>> = {
+  temperature: TemperatureControls,
+  pressPatterns: PatternControls,
+  sleep: SleepControls,
+  raw: RawControls,
+};
+
+/** What a person does to a device in one go. A card shows the first without being opened. */
+export function actionsOf({ device, state }: DeviceProps): { label: string; run(): void }[] {
+  const press = { label: t('simulator.press'), run: () => device.press() };
+  const actions: Partial<Record<Handle, typeof press>> = {
+    press,
+    pressPatterns: press,
+    move: { label: t('simulator.move'), run: device.move },
+    lid: {
+      label: t(state.lidOpen ? 'simulator.closeLid' : 'simulator.openLid'),
+      run: () => device.setLid(!state.lidOpen),
+    },
+    sleep: { label: t('simulator.playNight'), run: () => device.playNight() },
+  };
+  return models[device.model].handles.flatMap(handle => actions[handle] ?? []);
+}
+
+export function DeviceControls(props: DeviceProps) {
+  const { device, state } = props;
+  const isBonded = useObservable(simulatedPhone.bonds).includes(device.id);
+  const takesConnections = Boolean(device.radio.firmware.serve);
+  return (
+    <div className="controls">
+      {models[device.model].handles.map(handle => {
+        const Controls = handleControls[handle];
+        return Controls && <Controls key={handle} {...props} />;
+      })}
+      <Field label={t('simulator.battery')}>
+        {id => (
+          <>
+            <input
+              id={id}
+              type="range"
+              value={state.batteryPct}
+              onChange={event => device.setBattery(event.target.valueAsNumber)}
+            />
+            <span className="value">{state.batteryPct} %</span>
+          </>
+        )}
+      </Field>
+      <Switch label={t('simulator.inRange')} on={state.inRange} onChange={device.setInRange} />
+      {takesConnections && (
+        <Choice
+          label={t('simulator.fault')}
+          options={[null, ...faults]}
+          value={state.fault}
+          nameOf={fault => t(`simulator.faults.${fault ?? 'none'}`)}
+          onChange={device.setFault}
+        />
+      )}
+      <div className="field">
+        <span>{t('simulator.address')}</span>
+        <code>{state.mac}</code>
+      </div>
+      {state.key && (
+        <div className="field">
+          <span>{t('simulator.key')}</span>
+          <code>{state.key}</code>
+        </div>
+      )}
+      <div className="buttons">
+        {actionsOf(props)
+          .slice(1)
+          .map(({ label, run }) => (
+            <button key={label} onClick={run}>
+              {label}
+            </button>
+          ))}
+        <button onClick={device.restart}>{t('simulator.restart')}</button>
+        {takesConnections && <button onClick={device.reset}>{t('simulator.reset')}</button>}
+        {isBonded && <button onClick={() => simulatedPhone.forgetDevice(device.id)}>{t('simulator.forget')}</button>}
+        {!state.isDemo && (
+          <button className="danger" onClick={() => world.remove(device.id)}>
+            {t('simulator.remove')}
+          </button>
+        )}
+      </div>
+    </div>
+  );
+}

@@ -1,0 +1,74 @@
+import { useObservable } from '../../App/Helpers/useObservable';
+import { i18n } from '../../App/Localization/i18n';
+import type { Os } from '../../App/Services/Device/Device';
+import { permissionNames } from '../../App/Services/Device/Permissions';
+import type { PretendGrant } from '../../App/Services/Device/Pretend/permissions';
+import { previewPhone } from '../../App/Services/Device/Pretend/previewPhone';
+import { Choice, Switch } from './fields';
+import { simulatedPhone, world } from './simulation';
+
+const { t } = i18n;
+
+const systems: Os[] = [
+  { name: 'android', version: 16 },
+  { name: 'android', version: 11 },
+  { name: 'ios', version: 26 },
+];
+const grantOptions: PretendGrant[] = ['granted', 'unasked', 'denied', 'blocked', 'unavailable'];
+
+export function PhoneControls() {
+  const adapter = useObservable(simulatedPhone.adapter);
+  const grants = useObservable(previewPhone.grants);
+  return (
+    <section aria-label={t('simulator.phone.title')}>
+      <h3>{t('simulator.phone.title')}</h3>
+      <div className="card">
+        <div className="switches">
+          <Switch
+            label={t('simulator.phone.bluetooth')}
+            on={adapter === 'on'}
+            onChange={on => simulatedPhone.adapter.set(on ? 'on' : 'off')}
+          />
+          <Switch
+            label={t('simulator.phone.location')}
+            on={useObservable(previewPhone.locationOn)}
+            onChange={previewPhone.locationOn.set}
+          />
+          <Switch
+            label={t('simulator.phone.crowd')}
+            hint={t('simulator.phone.crowdHint')}
+            on={useObservable(world.crowd).length > 0}
+            onChange={world.setCrowd}
+          />
+        </div>
+        <details>
+          <summary>{t('simulator.phone.more')}</summary>
+          <div className="controls">
+            <Choice
+              label={t('simulator.phone.os')}
+              options={systems}
+              value={useObservable(previewPhone.os)}
+              nameOf={({ name, version }) => t(`simulator.phone.${name}`, { version })}
+              onChange={previewPhone.os.set}
+            />
+            {permissionNames.map(name => (
+              <Choice
+                key={name}
+                label={t(`simulator.permissions.${name}`)}
+                options={grantOptions}
+                value={grants[name] ?? 'granted'}
+                nameOf={grant => t(`simulator.grants.${grant}`)}
+                onChange={grant => previewPhone.setPermission(name, grant)}
+              />
+            ))}
+            <Switch
+              label={t('simulator.phone.hasRadio')}
+              on={adapter !== 'unsupported'}
+              onChange={on => simulatedPhone.adapter.set(on ? 'on' : 'unsupported')}
+            />
+          </div>
+        </details>
+      </div>
+    </section>
+  );
+}

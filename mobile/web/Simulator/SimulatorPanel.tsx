@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState, type CSSProperties } from 'react';
+import { useObservable } from '../../App/Helpers/useObservable';
+import { i18n } from '../../App/Localization/i18n';
+import { modelNames, type ModelName } from '../../App/Services/Simulator';
+import { usePalette } from '../../App/Theme';
+import { DeviceCard } from './DeviceCard';
+import { PhoneControls } from './PhoneControls';
+import { world } from './simulation';
+
+const { t } = i18n;
+
+function Devices() {
+  const devices = useObservable(world.devices);
+  const [newestId, setNewestId] = useState<string | null>(null);
+  // A device that was just put on the table comes first, and then the demo household's.
+  const rank = (id: string) => (id === newestId ? 2 : Number(world.device(id).state.get().isDemo));
+  return (
+    <section aria-label={t('simulator.devices')}>
+      <h3>
+        {t('simulator.devices')}
+        <select
+          aria-label={t('simulator.add')}
+          value=""
+          onChange={event => setNewestId(world.add({ model: event.target.value as ModelName, rssi: -46 }).id)}
+        >
+          <option value="" hidden>
+            {t('simulator.add')}
+          </option>
+          {modelNames.map(model => (
+            <option key={model} value={model}>
+              {t(`simulator.models.${model}`)}
+            </option>
+          ))}
+        </select>
+      </h3>
+      {devices.length === 0 && <p>{t('simulator.none')}</p>}
+      <ul>
+        {[...devices]
+          .sort((one, other) => rank(other.id) - rank(one.id))
+          .map(device => (
+            <DeviceCard key={device.id} device={device} startsOpen={device.id === newestId} />
+          ))}
+      </ul>
+    </section>
+  );
+}
+
+export function SimulatorPanel() {
+  const panel = useRef<HTMLDivElement>(null);
+  // A closed drawer draws nothing, so it costs the app beside it no time.
+  const [isShown, setShown] = useState(false);
+  useEffect(() => {
+    const observer = new ResizeObserver(([entry]) => setShown(Boolean(entry?.contentRect.width)));
+    observer.observe(panel.current as HTMLElement);
+    return () => observer.disconnect();
+  }, []);
+  const colours = Object.entries(usePalette()).map(([name, colour]) => [`--${name}`, colour]);
+
+  return (
+    <div ref={panel} className="panel" style={Object.fromEntries(colours) as CSSProperties}>
+      {isShown && (
+        <>
+          <h2>{t('simulator.title')}</h2>
+          <p>{t('simulator.intro')}</p>
+          <PhoneControls />
+          <Devices />
+        </>
+      )}
+    </div>
+  );
+}
