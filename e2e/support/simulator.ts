@@ -35,22 +35,9 @@ export function simulatorOf(page) {
 
   const add = async options => device(await page.evaluate(given => window.simulator.world.add(given).id, options));
 
-  const clear = () =>
-    page.evaluate(() => {
-      const { world } = window.simulator;
-      world.devices.get().forEach(({ id }) => world.remove(id));
-    });
-
   return {
     device,
     add,
-    /** Takes away the devices that the preview starts with. */
-    clear,
-    /** Makes this the only device in range. */
-    async only(options) {
-      await clear();
-      return add(options);
-    },
     /** Puts a new device straight into the household of `client`, as if it had been paired. */
     async addOwned(client, options, fields = {}) {
       const added = await add(options);

@@ -8,6 +8,7 @@
     <link rel="icon" href="../App/Assets/icon.svg" />
     <link rel="stylesheet" href="./preview.css" />
     <link rel="stylesheet" href="./Shade/shade.css" />
+    <link rel="stylesheet" href="./Simulator/simulator.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -11,7 +11,7 @@ export const world = createWorld(systemClock);
 export const simulatedPhone = world.createPhone({ id: 'preview', pretend: previewPhone });
 
 const parts = { world, phone: simulatedPhone, pretend: previewPhone };
-if (!restoreWorld(parts)) {
+if (!restoreWorld(parts) && new URLSearchParams(location.search).get('devices') !== 'none') {
   firstDevices.forEach((model, index) => world.add({ model, rssi: -52 - 5 * index }));
 }
 keepWorldSaved(parts);

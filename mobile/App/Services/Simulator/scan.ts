@@ -27,7 +27,7 @@ export function listen(
     let stopTimer = () => {};
 
     function hear(raw: Uint8Array) {
-      if (radio.isAudible()) {
+      if (raw.length > 0 && radio.isAudible()) {
         onSighting({
           ...addressOf(device),
           rssi: Math.round(state.get().rssi + (random() * 2 - 1) * state.get().jitter),

@@ -109,5 +109,5 @@ export function iTag(hardware: Hardware): Firmware {
 /** Says nothing but the bytes that it is given. */
 export const blank = (): Firmware => ({
   everyMs: SECOND,
-  advertisement: () => elements.flags,
+  advertisement: () => bytes(),
 });
