@@ -8,14 +8,14 @@ const previewDir = fileURLToPath(new URL('../../dist/app', import.meta.url));
 export const startPreviewServer = ({ settings = {}, ...options } = {}) =>
   startTestServer({ clock: systemClock, ...options, settings: { previewDir, ...settings } });
 
-/** Signs the page in by link, as one more phone of that address's household, and waits for Home. */
+/** Signs in by link as one more phone of that household, with no device near, and waits for Home. */
 export async function openApp(page, server, email = 'owner@example.org') {
   await server.anonymous.request('POST', '/auth/email-link', { email });
   const token = server.printed
     .join('\n')
     .match(/token=[\w-]+/g)
     .at(-1);
-  await page.goto(`${server.url}/app/#${token}`);
+  await page.goto(`${server.url}/app/?devices=none#${token}`);
   await page.getByRole('heading', { name: 'Sensors', exact: true }).waitFor();
 }
 

@@ -1,19 +1,18 @@
-import { systemClock } from '@sensor-companion/core/time';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App/App';
 import { device } from '../App/Services/Device';
-import { previewPhone } from '../App/Services/Device/Pretend/previewPhone';
-import { createWorld } from '../App/Services/Simulator';
 import { createRuntime } from '../App/Stores/runtime';
 import { PreviewFrame } from './PreviewFrame';
+import { simulatedPhone, supplyDemoDevices } from './Simulator/simulation';
+import { SimulatorPanel } from './Simulator/SimulatorPanel';
 
-const { link } = createWorld(systemClock).createPhone({ pretend: previewPhone });
 const runtime = createRuntime({
   device,
-  link,
+  link: simulatedPhone.link,
   defaultServerUrl: location.origin,
   allowsPlainHttp: true,
 });
+supplyDemoDevices(runtime);
 
 function takeLinkFromAddressBar() {
   void runtime.openLink(location.href);
@@ -23,7 +22,7 @@ takeLinkFromAddressBar();
 addEventListener('hashchange', takeLinkFromAddressBar);
 
 createRoot(document.getElementById('root') as HTMLElement).render(
-  <PreviewFrame simulator={null}>
+  <PreviewFrame simulator={<SimulatorPanel />}>
     <App runtime={runtime} />
   </PreviewFrame>,
 );

@@ -51,9 +51,11 @@ export const macBytes = (mac: string): Uint8Array => hex.decode(mac.replaceAll('
 
 /** Reads hex as people paste it: any case, with `0x`, brackets, spaces, colons, commas or dashes. */
 export function parseHex(text: string): Uint8Array | null {
-  const groups = text.split(/[\s:,;\-_[\](){}<>"']+|(?=\\x)/).filter(Boolean);
+  const groups = text
+    .replace(/^\s*b(?=['"])|\b0x|\\x/gi, ' ')
+    .split(/[\s:,;\-_[\](){}<>"']+/)
+    .filter(Boolean);
   const digits = groups
-    .map(group => group.replace(/^[0\\]x(?=.$)/i, '0').replace(/^[0\\]x/i, ''))
     .map(group => (group.length === 1 && groups.length > 1 ? `0${group}` : group))
     .join('');
   return /^([0-9a-f]{2})+$/i.test(digits) ? hex.decode(digits) : null;

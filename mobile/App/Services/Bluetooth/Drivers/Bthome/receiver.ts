@@ -59,7 +59,7 @@ export function createBthomeReceiver(known: () => readonly KnownSensor[]): Recei
   function learnIdentity(sighting: Sighting, packet: BthomePacket | null) {
     const shellyData = manufacturerPayload(sighting.advertisement, SHELLY_COMPANY);
     const shelly = shellyData ? decodeShelly(shellyData) : {};
-    name = sighting.advertisement.name ?? name;
+    name = sighting.advertisement.name || name;
     mac = packet?.mac ?? shelly.mac ?? sighting.mac ?? mac;
     model ??=
       bthomeModels.find(({ shellyId }) => shellyId !== undefined && shellyId === shelly.modelId) ??
