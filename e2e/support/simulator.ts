@@ -26,14 +26,20 @@ export function simulatorOf(page) {
       controlNames.map(name => [
         name,
         (...args) =>
-          page.evaluate(call => window.simulator.world.device(call.id)[call.name](...call.args), { id, name, args }),
+          page.evaluate(call => window.simulator.world.device(call.id)[call.name](...call.args), {
+            id,
+            name,
+            args,
+          }),
       ]),
     ),
     state: () => page.evaluate(wanted => window.simulator.world.device(wanted).state.get(), id),
-    asSensor: () => page.evaluate(wanted => window.simulator.asSensor(window.simulator.world.device(wanted)), id),
+    asSensor: () =>
+      page.evaluate(wanted => window.simulator.asSensor(window.simulator.world.device(wanted)), id),
   });
 
-  const add = async options => device(await page.evaluate(given => window.simulator.world.add(given).id, options));
+  const add = async options =>
+    device(await page.evaluate(given => window.simulator.world.add(given).id, options));
 
   return {
     device,

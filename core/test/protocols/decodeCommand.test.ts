@@ -32,7 +32,12 @@ test.each([
 
 test('an encrypted packet says so, and opens with its key and address', () => {
   const [key, mac] = ['00112233445566778899aabbccddeeff', '0A:1B:2C:3D:4E:5F'];
-  const packet = encryptBthome(parseHex('0157025c083a02'), { key: parseHex(key), mac, info: 0x41, counter: 7 });
+  const packet = encryptBthome(parseHex('0157025c083a02'), {
+    key: parseHex(key),
+    mac,
+    info: 0x41,
+    counter: 7,
+  });
   const pasted = Buffer.from(packet).toString('hex');
 
   expect(describeAdvertisement(pasted)).toEqual({ protocol: 'bthome', encrypted: true });
@@ -42,8 +47,15 @@ test('an encrypted packet says so, and opens with its key and address', () => {
 });
 
 test('the command prints one JSON object, or a message and a failing status', () => {
-  const run = (...args) => spawnSync(process.execPath, ['--import', 'tsx', 'scripts/decode.ts', ...args], { encoding: 'utf8' });
+  const run = (...args) =>
+    spawnSync(process.execPath, ['--import', 'tsx', 'scripts/decode.ts', ...args], {
+      encoding: 'utf8',
+    });
 
   expect(JSON.parse(run('40', '0157', '025c08', '3a02').stdout)).toMatchObject(reading);
-  expect(run('xyz')).toMatchObject({ status: 1, stdout: '', stderr: expect.stringMatching(/not hex/) });
+  expect(run('xyz')).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringMatching(/not hex/),
+  });
 });

@@ -10,7 +10,11 @@ const meaningOf = spaced => protocols.bthomeMeaning(protocols.decodeBthomeObject
 
 describe('BTHome', () => {
   test('gets past objects that the app has no use for', () => {
-    expect(meaningOf('00 07 53 02 6869 3b 01 03 05 45 47ff 01 2a')).toEqual({ packetId: 7, temperature: -18.5, battery: 42 });
+    expect(meaningOf('00 07 53 02 6869 3b 01 03 05 45 47ff 01 2a')).toEqual({
+      packetId: 7,
+      temperature: -18.5,
+      battery: 42,
+    });
   });
 
   test('keeps what came before an unknown id or a value cut short', () => {
@@ -36,11 +40,14 @@ describe('BTHome', () => {
       const cipher = createCipheriv('aes-128-ccm', secret, nonce, { authTagLength: 4 });
       const body = [...cipher.update(plain), ...cipher.final()];
       const sent = Uint8Array.of(0x41, ...body, ...nonce.subarray(9), ...cipher.getAuthTag());
-      const open = () => protocols.decryptBthome(protocols.parseBthomePacket(sent), { key: secret, mac });
+      const open = () =>
+        protocols.decryptBthome(protocols.parseBthomePacket(sent), { key: secret, mac });
 
-      expect(protocols.encryptBthome(plain, { key: secret, mac, info: 0x41, counter })).toEqual(sent);
+      expect(protocols.encryptBthome(plain, { key: secret, mac, info: 0x41, counter })).toEqual(
+        sent,
+      );
       expect(open()).toEqual(plain);
-      sent[1 + (counter % (sent.length - 1))] ^= 1 << counter % 8;
+      sent[1 + (counter % (sent.length - 1))] ^= 1 << (counter % 8);
       expect(open()).toBeNull();
     });
     fc.assert(property, { ...seeded, numRuns: 200 });
@@ -64,11 +71,16 @@ describe('RuuviTag', () => {
 
   test('C8: an invalid marker is no reading, for that field alone', () => {
     const heartbeat = bytes('05 8000 4e20 c350 0000 0000 03e8 8996 ff 0001');
-    expect(protocols.decodeRuuviHeartbeat(heartbeat)).toMatchObject({ temperature: null, movementCounter: null, humidity: 50 });
+    expect(protocols.decodeRuuviHeartbeat(heartbeat)).toMatchObject({
+      temperature: null,
+      movementCounter: null,
+      humidity: 50,
+    });
   });
 
   test('format 3 has a sign bit, and no negative zero', () => {
-    const temperatureOf = digits => protocols.decodeRuuvi(bytes(`03 50 ${digits} c350 0000 0000 03e8 0bb8`)).temperature;
+    const temperatureOf = digits =>
+      protocols.decodeRuuvi(bytes(`03 50 ${digits} c350 0000 0000 03e8 0bb8`)).temperature;
     expect([temperatureOf('8245'), temperatureOf('8000')]).toEqual([-2.69, 0]);
   });
 
@@ -115,7 +127,10 @@ describe('the examples in docs/family-profile.md', () => {
   });
 
   test('description', () => {
-    expect(protocols.decodeFamilyDescription(bytes('01 1100 627574746F6E'))).toEqual({ type: 'button', signals: ['battery', 'press'] });
+    expect(protocols.decodeFamilyDescription(bytes('01 1100 627574746F6E'))).toEqual({
+      type: 'button',
+      signals: ['battery', 'press'],
+    });
   });
 
   test('record', () => {
@@ -129,13 +144,31 @@ describe('the examples in docs/family-profile.md', () => {
   });
 
   test('current time', () => {
-    expect(protocols.encodeCurrentTime(Date.parse('2027-01-04T12:00:00.500Z'))).toEqual(bytes('EB07 01 04 0C 00 00 01 80 00'));
+    expect(protocols.encodeCurrentTime(Date.parse('2027-01-04T12:00:00.500Z'))).toEqual(
+      bytes('EB07 01 04 0C 00 00 01 80 00'),
+    );
   });
 });
 
 describe('bytes from anywhere', () => {
-  const decoders = Object.entries(protocols).filter(([name]) => /^(decode|parse(Adv|Bthome)|macOf)/.test(name));
-  const leads = ['', '03', '05', 'c5', '40', '41', '42', '43', '01', '02', '3030 10', '0b16d2fc40', '1bff9904'];
+  const decoders = Object.entries(protocols).filter(([name]) =>
+    /^(decode|parse(Adv|Bthome)|macOf)/.test(name),
+  );
+  const leads = [
+    '',
+    '03',
+    '05',
+    'c5',
+    '40',
+    '41',
+    '42',
+    '43',
+    '01',
+    '02',
+    '3030 10',
+    '0b16d2fc40',
+    '1bff9904',
+  ];
   const packets = fc
     .tuple(fc.constantFrom(...leads), fc.uint8Array({ maxLength: 40, size: 'max' }))
     .map(([lead, rest]) => Uint8Array.of(...bytes(lead), ...rest));
@@ -145,14 +178,21 @@ describe('bytes from anywhere', () => {
       expect(typeof value !== 'number' || Number.isFinite(value), key).toBe(true);
       return value;
     };
-    fc.assert(fc.property(packets, packet => void JSON.stringify(decode(packet), onlyFinite)), { ...seeded, numRuns: 500 });
+    fc.assert(
+      fc.property(packets, packet => void JSON.stringify(decode(packet), onlyFinite)),
+      { ...seeded, numRuns: 500 },
+    );
   });
 
   test('objects cut short anywhere are the first of the whole packet, unchanged', () => {
-    const property = fc.property(fc.uint8Array({ min: 0, max: 0x66, maxLength: 30, size: 'max' }), fc.nat(30), (whole, cut) => {
-      const first = protocols.decodeBthomeObjects(whole.subarray(0, cut));
-      expect(first).toEqual(protocols.decodeBthomeObjects(whole).slice(0, first.length));
-    });
+    const property = fc.property(
+      fc.uint8Array({ min: 0, max: 0x66, maxLength: 30, size: 'max' }),
+      fc.nat(30),
+      (whole, cut) => {
+        const first = protocols.decodeBthomeObjects(whole.subarray(0, cut));
+        expect(first).toEqual(protocols.decodeBthomeObjects(whole).slice(0, first.length));
+      },
+    );
     fc.assert(property, seeded);
   });
 

@@ -49,7 +49,8 @@ const decoders = {
 const encoders = {
   'gatt-2a21': expected => protocols.bytesLE(expected.interval_s, 2),
   'gatt-2a06': expected => Uint8Array.of(protocols.alertLevel[expected.alert_level]),
-  'ruuvi-log': expected => protocols.encodeRuuviLogRequest(expected.now * 1000, expected.start * 1000),
+  'ruuvi-log': expected =>
+    protocols.encodeRuuviLogRequest(expected.now * 1000, expected.start * 1000),
 };
 
 function payloadOf({ kind, hex: digits }) {
@@ -68,7 +69,10 @@ const wanted = expected =>
   Object.fromEntries(
     Object.entries(expected)
       .filter(([name]) => name !== 'nonce' && name !== 'unit')
-      .map(([name, value]) => [camelCase(name), typeof value === 'number' ? expect.closeTo(value, 7) : value]),
+      .map(([name, value]) => [
+        camelCase(name),
+        typeof value === 'number' ? expect.closeTo(value, 7) : value,
+      ]),
   );
 
 const used = vectors.filter(({ protocol }) => !unused.includes(protocol));
@@ -96,14 +100,24 @@ describe('published vectors', () => {
     for (const step of vector.steps) {
       const { fields, details } = bthome(hex.decode(step.hex), vector);
       const packet = { packetId: fields.packetId, counter: details.counter };
-      expect({ ...packet, accepted: isFresh(step.atSeconds * 1000, packet) }).toMatchObject(step.expected);
+      expect({ ...packet, accepted: isFresh(step.atSeconds * 1000, packet) }).toMatchObject(
+        step.expected,
+      );
     }
   });
 
-  test.each(singles.filter(({ protocol, expected }) => /^(bthome-v2|ruuvi-\d)$/.test(protocol) && typeof expected.temperature === 'number'))(
+  test.each(
+    singles.filter(
+      ({ protocol, expected }) =>
+        /^(bthome-v2|ruuvi-\d)$/.test(protocol) && typeof expected.temperature === 'number',
+    ),
+  )(
     '$id gives its temperature when pasted into the decode command',
     ({ hex: digits, key, mac, expected }) => {
-      expect(protocols.describeAdvertisement(digits, { key, mac }).temperature).toBeCloseTo(expected.temperature, 7);
+      expect(protocols.describeAdvertisement(digits, { key, mac }).temperature).toBeCloseTo(
+        expected.temperature,
+        7,
+      );
     },
   );
 });

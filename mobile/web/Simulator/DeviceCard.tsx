@@ -4,12 +4,11 @@ import { useMemo, useState } from 'react';
 import { Icon } from '../../App/Components/Icon';
 import { useObservable } from '../../App/Helpers/useObservable';
 import { createAppFormat } from '../../App/Localization/appFormat';
-import { i18n } from '../../App/Localization/i18n';
 import { device as browser } from '../../App/Services/Device';
 import { asSensor, models, type SimulatedDevice } from '../../App/Services/Simulator';
 import { actionsOf, DeviceControls, type DeviceProps } from './DeviceControls';
+import { t } from './text';
 
-const { t } = i18n;
 const format = createAppFormat(browser.locale.get());
 
 function statusOf({ device, state }: DeviceProps, isConnected: boolean) {
@@ -26,22 +25,30 @@ function statusOf({ device, state }: DeviceProps, isConnected: boolean) {
 }
 
 function conditionOf({ device, state }: DeviceProps) {
-  const celsius = models[device.model].handles.includes('temperature') ? device.temperature() : null;
+  const celsius = models[device.model].handles.includes('temperature')
+    ? device.temperature()
+    : null;
   return [
     celsius !== null && format.temperature(celsius, 'celsius'),
-    state.lidOpen && t('simulator.status.lidOpen'),
-    state.sleepPhase && t(`simulator.phases.${state.sleepPhase}`),
-    state.fault && t(`simulator.faults.${state.fault}`),
+    state.lidOpen && t('status.lidOpen'),
+    state.sleepPhase && t(`phases.${state.sleepPhase}`),
+    state.fault && t(`faults.${state.fault}`),
   ].filter(Boolean);
 }
 
-export function DeviceCard({ device, startsOpen }: { device: SimulatedDevice; startsOpen: boolean }) {
+export function DeviceCard({
+  device,
+  startsOpen,
+}: {
+  device: SimulatedDevice;
+  startsOpen: boolean;
+}) {
   const [isOpen, setOpen] = useState(startsOpen);
   const state = useObservable(device.state);
   const props = { device, state };
   const status = statusOf(props, useObservable(device.radio.peer) !== null);
   const [action] = actionsOf(props);
-  const name = state.label ?? t(`simulator.models.${device.model}`);
+  const name = state.label ?? t(`models.${device.model}`);
   const suffix = state.mac.slice(-5).replace(':', '');
   const icon = useMemo(
     () => sensorTypeOf(device.model === 'raw' ? 'unknown' : asSensor(device).type).icon,
@@ -53,14 +60,18 @@ export function DeviceCard({ device, startsOpen }: { device: SimulatedDevice; st
       <div className="head">
         <button className="opener" aria-expanded={isOpen} onClick={() => setOpen(!isOpen)}>
           <span className="disc">
-            <Icon name={state.alertLevel ? 'bell-ring' : icon} size={20} tone={state.alertLevel ? 'onAccent' : 'text'} />
+            <Icon
+              name={state.alertLevel ? 'bell-ring' : icon}
+              size={20}
+              tone={state.alertLevel ? 'onAccent' : 'text'}
+            />
           </span>
           <span className="words">
             <span>
               <b>{name}</b> <small>{suffix}</small>
             </span>
             <small>
-              <span className="status">{t(`simulator.status.${status}`)}</span>
+              <span className="status">{t(`status.${status}`)}</span>
               {conditionOf(props).map(part => ` · ${part}`)}
             </small>
           </span>

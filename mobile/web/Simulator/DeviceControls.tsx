@@ -5,12 +5,16 @@ import { parseHex } from '@sensor-companion/core/protocols';
 import { roundToTenth } from '@sensor-companion/core/units';
 import type { ComponentType } from 'react';
 import { useObservable } from '../../App/Helpers/useObservable';
-import { i18n } from '../../App/Localization/i18n';
-import { faults, models, type DeviceState, type Handle, type SimulatedDevice } from '../../App/Services/Simulator';
+import {
+  faults,
+  models,
+  type DeviceState,
+  type Handle,
+  type SimulatedDevice,
+} from '../../App/Services/Simulator';
 import { Choice, Entry, Field, Switch } from './fields';
 import { simulatedPhone, world } from './simulation';
-
-const { t } = i18n;
+import { t } from './text';
 
 export interface DeviceProps {
   device: SimulatedDevice;
@@ -28,15 +32,15 @@ function TemperatureControls({ device }: DeviceProps) {
     const typed = parseTypedNumber(text);
     return 'value' in typed && typed.value >= min && typed.value <= max
       ? device.setTemperature(typed.value)
-      : t('simulator.notATemperature', { min, max });
+      : t('notATemperature', { min, max });
   }
 
   return (
     <>
-      <Entry label={t('simulator.temperature')} value={String(celsius)} onEnter={enter} />
+      <Entry label={t('temperature')} value={String(celsius)} onEnter={enter} />
       <input
         type="range"
-        aria-label={t('simulator.temperatureSlider')}
+        aria-label={t('temperatureSlider')}
         min={-30}
         max={50}
         step={0.5}
@@ -49,11 +53,11 @@ function TemperatureControls({ device }: DeviceProps) {
 
 function PatternControls({ device }: DeviceProps) {
   return (
-    <div className="field" role="group" aria-label={t('simulator.press')}>
-      <span>{t('simulator.press')}</span>
+    <div className="field" role="group" aria-label={t('press')}>
+      <span>{t('press')}</span>
       {patterns.map(pattern => (
         <button key={pattern} onClick={() => device.press(pattern)}>
-          {t(`simulator.patterns.${pattern}`)}
+          {t(`patterns.${pattern}`)}
         </button>
       ))}
     </div>
@@ -62,11 +66,15 @@ function PatternControls({ device }: DeviceProps) {
 
 function SleepControls({ device, state }: DeviceProps) {
   return (
-    <div className="field" role="group" aria-label={t('simulator.sleep')}>
-      <span>{t('simulator.sleep')}</span>
+    <div className="field" role="group" aria-label={t('sleep')}>
+      <span>{t('sleep')}</span>
       {phases.map(phase => (
-        <button key={phase} aria-pressed={state.sleepPhase === phase} onClick={() => device.setSleepPhase(phase)}>
-          {t(`simulator.phases.${phase ?? 'none'}`)}
+        <button
+          key={phase}
+          aria-pressed={state.sleepPhase === phase}
+          onClick={() => device.setSleepPhase(phase)}
+        >
+          {t(`phases.${phase ?? 'none'}`)}
         </button>
       ))}
     </div>
@@ -76,9 +84,9 @@ function SleepControls({ device, state }: DeviceProps) {
 function RawControls({ device, state }: DeviceProps) {
   function enter(text: string) {
     const bytes = parseHex(text);
-    return bytes ? device.update({ raw: hex.encode(bytes) }) : t('simulator.notHex');
+    return bytes ? device.update({ raw: hex.encode(bytes) }) : t('notHex');
   }
-  return <Entry label={t('simulator.raw')} value={state.raw ?? ''} onEnter={enter} />;
+  return <Entry label={t('raw')} value={state.raw ?? ''} onEnter={enter} />;
 }
 
 const handleControls: Partial<Record<Handle, ComponentType<DeviceProps>>> = {
@@ -88,18 +96,23 @@ const handleControls: Partial<Record<Handle, ComponentType<DeviceProps>>> = {
   raw: RawControls,
 };
 
+interface Action {
+  label: string;
+  run(): void;
+}
+
 /** What a person does to a device in one go. A card shows the first without being opened. */
-export function actionsOf({ device, state }: DeviceProps): { label: string; run(): void }[] {
-  const press = { label: t('simulator.press'), run: () => device.press() };
-  const actions: Partial<Record<Handle, typeof press>> = {
+export function actionsOf({ device, state }: DeviceProps): Action[] {
+  const press: Action = { label: t('press'), run: () => device.press() };
+  const actions: Partial<Record<Handle, Action>> = {
     press,
     pressPatterns: press,
-    move: { label: t('simulator.move'), run: device.move },
+    move: { label: t('move'), run: device.move },
     lid: {
-      label: t(state.lidOpen ? 'simulator.closeLid' : 'simulator.openLid'),
+      label: t(state.lidOpen ? 'closeLid' : 'openLid'),
       run: () => device.setLid(!state.lidOpen),
     },
-    sleep: { label: t('simulator.playNight'), run: () => device.playNight() },
+    sleep: { label: t('playNight'), run: () => device.playNight() },
   };
   return models[device.model].handles.flatMap(handle => actions[handle] ?? []);
 }
@@ -114,7 +127,7 @@ export function DeviceControls(props: DeviceProps) {
         const Controls = handleControls[handle];
         return Controls && <Controls key={handle} {...props} />;
       })}
-      <Field label={t('simulator.battery')}>
+      <Field label={t('battery')}>
         {id => (
           <>
             <input
@@ -127,23 +140,23 @@ export function DeviceControls(props: DeviceProps) {
           </>
         )}
       </Field>
-      <Switch label={t('simulator.inRange')} on={state.inRange} onChange={device.setInRange} />
+      <Switch label={t('inRange')} on={state.inRange} onChange={device.setInRange} />
       {takesConnections && (
         <Choice
-          label={t('simulator.fault')}
+          label={t('fault')}
           options={[null, ...faults]}
           value={state.fault}
-          nameOf={fault => t(`simulator.faults.${fault ?? 'none'}`)}
+          nameOf={fault => t(`faults.${fault ?? 'none'}`)}
           onChange={device.setFault}
         />
       )}
       <div className="field">
-        <span>{t('simulator.address')}</span>
+        <span>{t('address')}</span>
         <code>{state.mac}</code>
       </div>
       {state.key && (
         <div className="field">
-          <span>{t('simulator.key')}</span>
+          <span>{t('key')}</span>
           <code>{state.key}</code>
         </div>
       )}
@@ -155,12 +168,14 @@ export function DeviceControls(props: DeviceProps) {
               {label}
             </button>
           ))}
-        <button onClick={device.restart}>{t('simulator.restart')}</button>
-        {takesConnections && <button onClick={device.reset}>{t('simulator.reset')}</button>}
-        {isBonded && <button onClick={() => simulatedPhone.forgetDevice(device.id)}>{t('simulator.forget')}</button>}
+        <button onClick={device.restart}>{t('restart')}</button>
+        {takesConnections && <button onClick={device.reset}>{t('reset')}</button>}
+        {isBonded && (
+          <button onClick={() => simulatedPhone.forgetDevice(device.id)}>{t('forget')}</button>
+        )}
         {!state.isDemo && (
           <button className="danger" onClick={() => world.remove(device.id)}>
-            {t('simulator.remove')}
+            {t('remove')}
           </button>
         )}
       </div>

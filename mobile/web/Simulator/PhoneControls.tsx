@@ -1,13 +1,11 @@
 import { useObservable } from '../../App/Helpers/useObservable';
-import { i18n } from '../../App/Localization/i18n';
 import type { Os } from '../../App/Services/Device/Device';
 import { permissionNames } from '../../App/Services/Device/Permissions';
 import type { PretendGrant } from '../../App/Services/Device/Pretend/permissions';
 import { previewPhone } from '../../App/Services/Device/Pretend/previewPhone';
 import { Choice, Switch } from './fields';
 import { simulatedPhone, world } from './simulation';
-
-const { t } = i18n;
+import { t } from './text';
 
 const systems: Os[] = [
   { name: 'android', version: 16 },
@@ -20,49 +18,49 @@ export function PhoneControls() {
   const adapter = useObservable(simulatedPhone.adapter);
   const grants = useObservable(previewPhone.grants);
   return (
-    <section aria-label={t('simulator.phone.title')}>
-      <h3>{t('simulator.phone.title')}</h3>
+    <section aria-label={t('phone.title')}>
+      <h3>{t('phone.title')}</h3>
       <div className="card">
         <div className="switches">
           <Switch
-            label={t('simulator.phone.bluetooth')}
+            label={t('phone.bluetooth')}
             on={adapter === 'on'}
             onChange={on => simulatedPhone.adapter.set(on ? 'on' : 'off')}
           />
           <Switch
-            label={t('simulator.phone.location')}
+            label={t('phone.location')}
             on={useObservable(previewPhone.locationOn)}
             onChange={previewPhone.locationOn.set}
           />
           <Switch
-            label={t('simulator.phone.crowd')}
-            hint={t('simulator.phone.crowdHint')}
+            label={t('phone.crowd')}
+            hint={t('phone.crowdHint')}
             on={useObservable(world.crowd).length > 0}
             onChange={world.setCrowd}
           />
         </div>
         <details>
-          <summary>{t('simulator.phone.more')}</summary>
+          <summary>{t('phone.more')}</summary>
           <div className="controls">
             <Choice
-              label={t('simulator.phone.os')}
+              label={t('phone.os')}
               options={systems}
               value={useObservable(previewPhone.os)}
-              nameOf={({ name, version }) => t(`simulator.phone.${name}`, { version })}
+              nameOf={({ name, version }) => t(`phone.${name}`, { version })}
               onChange={previewPhone.os.set}
             />
             {permissionNames.map(name => (
               <Choice
                 key={name}
-                label={t(`simulator.permissions.${name}`)}
+                label={t(`permissions.${name}`)}
                 options={grantOptions}
                 value={grants[name] ?? 'granted'}
-                nameOf={grant => t(`simulator.grants.${grant}`)}
+                nameOf={grant => t(`grants.${grant}`)}
                 onChange={grant => previewPhone.setPermission(name, grant)}
               />
             ))}
             <Switch
-              label={t('simulator.phone.hasRadio')}
+              label={t('phone.hasRadio')}
               on={adapter !== 'unsupported'}
               onChange={on => simulatedPhone.adapter.set(on ? 'on' : 'unsupported')}
             />

@@ -1,13 +1,11 @@
 import { useEffect, useRef, useState, type CSSProperties } from 'react';
 import { useObservable } from '../../App/Helpers/useObservable';
-import { i18n } from '../../App/Localization/i18n';
 import { modelNames, type ModelName } from '../../App/Services/Simulator';
 import { usePalette } from '../../App/Theme';
 import { DeviceCard } from './DeviceCard';
 import { PhoneControls } from './PhoneControls';
 import { world } from './simulation';
-
-const { t } = i18n;
+import { t } from './text';
 
 function Devices() {
   const devices = useObservable(world.devices);
@@ -15,25 +13,27 @@ function Devices() {
   // A device that was just put on the table comes first, and then the demo household's.
   const rank = (id: string) => (id === newestId ? 2 : Number(world.device(id).state.get().isDemo));
   return (
-    <section aria-label={t('simulator.devices')}>
+    <section aria-label={t('devices')}>
       <h3>
-        {t('simulator.devices')}
+        {t('devices')}
         <select
-          aria-label={t('simulator.add')}
+          aria-label={t('add')}
           value=""
-          onChange={event => setNewestId(world.add({ model: event.target.value as ModelName, rssi: -46 }).id)}
+          onChange={event =>
+            setNewestId(world.add({ model: event.target.value as ModelName, rssi: -46 }).id)
+          }
         >
           <option value="" hidden>
-            {t('simulator.add')}
+            {t('add')}
           </option>
           {modelNames.map(model => (
             <option key={model} value={model}>
-              {t(`simulator.models.${model}`)}
+              {t(`models.${model}`)}
             </option>
           ))}
         </select>
       </h3>
-      {devices.length === 0 && <p>{t('simulator.none')}</p>}
+      {devices.length === 0 && <p>{t('none')}</p>}
       <ul>
         {[...devices]
           .sort((one, other) => rank(other.id) - rank(one.id))
@@ -60,8 +60,8 @@ export function SimulatorPanel() {
     <div ref={panel} className="panel" style={Object.fromEntries(colours) as CSSProperties}>
       {isShown && (
         <>
-          <h2>{t('simulator.title')}</h2>
-          <p>{t('simulator.intro')}</p>
+          <h2>{t('title')}</h2>
+          <p>{t('intro')}</p>
           <PhoneControls />
           <Devices />
         </>

@@ -1,10 +1,20 @@
 import { useId, useState, type ReactNode } from 'react';
 
-export function Switch(props: { label: string; hint?: string; on: boolean; onChange(on: boolean): void }) {
+export function Switch(props: {
+  label: string;
+  hint?: string;
+  on: boolean;
+  onChange(on: boolean): void;
+}) {
   return (
     <label className="switch" title={props.hint}>
       {props.label}
-      <input type="checkbox" role="switch" checked={props.on} onChange={event => props.onChange(event.target.checked)} />
+      <input
+        type="checkbox"
+        role="switch"
+        checked={props.on}
+        onChange={event => props.onChange(event.target.checked)}
+      />
     </label>
   );
 }
@@ -31,7 +41,11 @@ export function Choice<Option>({ label, options, value, nameOf, onChange }: Choi
   return (
     <Field label={label}>
       {id => (
-        <select id={id} value={nameOf(value)} onChange={event => onChange(options[event.target.selectedIndex] as Option)}>
+        <select
+          id={id}
+          value={nameOf(value)}
+          onChange={event => onChange(options[event.target.selectedIndex] as Option)}
+        >
           {options.map(nameOf).map(name => (
             <option key={name}>{name}</option>
           ))}

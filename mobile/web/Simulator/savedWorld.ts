@@ -1,5 +1,10 @@
 import type { PretendPhone } from '../../App/Services/Device/Pretend/pretendPhone';
-import { models, type SavedDevice, type SimulatedPhone, type World } from '../../App/Services/Simulator';
+import {
+  models,
+  type SavedDevice,
+  type SimulatedPhone,
+  type World,
+} from '../../App/Services/Simulator';
 
 const STORAGE_KEY = 'simulator';
 const FORMAT = 1;
@@ -65,7 +70,15 @@ export function keepWorldSaved(parts: Parts): void {
   // Subscribing the same listener again changes nothing.
   const watchDevices = () => world.devices.get().forEach(({ state }) => state.subscribe(saveSoon));
 
-  [world.devices, world.crowd, phone.adapter, phone.bonds, pretend.os, pretend.grants, pretend.locationOn].forEach(source => source.subscribe(saveSoon));
+  [
+    world.devices,
+    world.crowd,
+    phone.adapter,
+    phone.bonds,
+    pretend.os,
+    pretend.grants,
+    pretend.locationOn,
+  ].forEach(source => source.subscribe(saveSoon));
   world.devices.subscribe(watchDevices);
   watchDevices();
   addEventListener('pagehide', () => timer !== undefined && save());

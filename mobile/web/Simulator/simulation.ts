@@ -5,7 +5,15 @@ import type { Runtime } from '../../App/Stores/runtime';
 import { keepWorldSaved, restoreWorld } from './savedWorld';
 
 /** What lies on the table at first, waiting to be added. */
-const firstDevices: ModelName[] = ['ruuvi', 'xiaomi', 'familyMotion', 'familySleep', 'shellyButton', 'shellyDoor', 'itag'];
+const firstDevices: ModelName[] = [
+  'ruuvi',
+  'xiaomi',
+  'familyMotion',
+  'familySleep',
+  'shellyButton',
+  'shellyDoor',
+  'itag',
+];
 
 export const world = createWorld(systemClock);
 export const simulatedPhone = world.createPhone({ id: 'preview', pretend: previewPhone });

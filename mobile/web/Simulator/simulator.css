@@ -3,11 +3,16 @@
   font-size: 14px;
   color: var(--text);
 
-  h2, h3, b {
+  h2,
+  h3,
+  b {
     font-family: Roboto-Bold, sans-serif;
     font-weight: normal;
   }
-  h2 { margin: 0; font-size: 20px; }
+  h2 {
+    margin: 0;
+    font-size: 20px;
+  }
   h3 {
     display: flex;
     align-items: center;
@@ -15,13 +20,35 @@
     margin: 16px 0 8px;
     font-size: 15px;
   }
-  p { margin: 4px 0 0; color: var(--muted); }
-  p[role='alert'] { margin: 0; color: var(--bad); }
-  small { font-size: 13px; color: var(--muted); }
-  code { font-size: 12px; user-select: all; overflow-wrap: anywhere; }
-  ul { display: grid; grid-template-columns: 100%; gap: 8px; margin: 0; padding: 0; list-style: none; }
+  p {
+    margin: 4px 0 0;
+    color: var(--muted);
+  }
+  p[role='alert'] {
+    margin: 0;
+    color: var(--bad);
+  }
+  small {
+    font-size: 13px;
+    color: var(--muted);
+  }
+  code {
+    font-size: 12px;
+    user-select: all;
+    overflow-wrap: anywhere;
+  }
+  ul {
+    display: grid;
+    grid-template-columns: 100%;
+    gap: 8px;
+    margin: 0;
+    padding: 0;
+    list-style: none;
+  }
 
-  button, select, input[type='text'] {
+  button,
+  select,
+  input[type='text'] {
     box-sizing: border-box;
     min-height: 32px;
     padding: 0 10px;
@@ -29,32 +56,91 @@
     border-radius: 6px;
     background: var(--card);
     color: inherit;
-    font: 14px Roboto-Regular, sans-serif;
-    @media (pointer: coarse) { min-height: 44px; }
+    font:
+      14px Roboto-Regular,
+      sans-serif;
+    @media (pointer: coarse) {
+      min-height: 44px;
+    }
   }
-  button, select, summary, .switch { cursor: pointer; }
-  button:hover { background: var(--well); }
-  button:active, button[aria-pressed='true'] { border-color: var(--accentLine); background: var(--accentBand); }
-  input[type='text'] { border-color: var(--outline); }
-  input[type='range'] { margin: 4px 0; accent-color: var(--accent); }
-  select { max-width: 100%; }
-  .danger { color: var(--bad); }
+  button,
+  select,
+  summary,
+  .switch {
+    cursor: pointer;
+  }
+  button:hover {
+    background: var(--well);
+  }
+  button:active,
+  button[aria-pressed='true'] {
+    border-color: var(--accentLine);
+    background: var(--accentBand);
+  }
+  input[type='text'] {
+    border-color: var(--outline);
+  }
+  input[type='range'] {
+    margin: 4px 0;
+    accent-color: var(--accent);
+  }
+  select {
+    max-width: 100%;
+  }
+  .danger {
+    color: var(--bad);
+  }
 
-  .card { border: 1px solid var(--hairline); border-radius: 12px; background: var(--card); }
-  .controls { display: grid; grid-template-columns: 100%; gap: 8px; padding: 12px; border-top: 1px solid var(--grid); }
+  .card {
+    border: 1px solid var(--hairline);
+    border-radius: 12px;
+    background: var(--card);
+  }
+  .controls {
+    display: grid;
+    grid-template-columns: 100%;
+    gap: 8px;
+    padding: 12px;
+    border-top: 1px solid var(--grid);
+  }
   .field {
     display: flex;
     align-items: center;
     gap: 6px;
-    > :first-child { flex: 1 0 64px; color: var(--muted); }
-    > select, > input { flex: 0 1 200px; min-width: 0; }
-    > input[type='range'] { flex-basis: 150px; }
+    > :first-child {
+      flex: 1 0 64px;
+      color: var(--muted);
+    }
+    > select,
+    > input {
+      flex: 0 1 200px;
+      min-width: 0;
+    }
+    > input[type='range'] {
+      flex-basis: 150px;
+    }
   }
-  .value { width: 44px; text-align: right; }
-  .buttons { display: flex; flex-wrap: wrap; gap: 6px; }
-  summary { padding: 10px 12px; border-top: 1px solid var(--grid); color: var(--muted); }
+  .value {
+    width: 44px;
+    text-align: right;
+  }
+  .buttons {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px;
+  }
+  summary {
+    padding: 10px 12px;
+    border-top: 1px solid var(--grid);
+    color: var(--muted);
+  }
 
-  .switches { display: flex; flex-wrap: wrap; justify-content: space-between; padding: 6px 12px; }
+  .switches {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+    padding: 6px 12px;
+  }
   .switch {
     display: flex;
     align-items: center;
@@ -67,15 +153,24 @@
       height: 20px;
       margin: 0;
       border-radius: 10px;
-      background: radial-gradient(circle, var(--knob) 7px, transparent 8px) 0 0 / 20px no-repeat var(--outline);
+      background: radial-gradient(circle, var(--knob) 7px, transparent 8px) 0 0 / 20px no-repeat
+        var(--outline);
       cursor: inherit;
       transition: background 0.15s;
     }
-    input:checked { background-color: var(--accent); background-position-x: 16px; }
+    input:checked {
+      background-color: var(--accent);
+      background-position-x: 16px;
+    }
   }
-  .controls .switch { color: var(--muted); }
+  .controls .switch {
+    color: var(--muted);
+  }
 
-  .head { display: flex; align-items: center; }
+  .head {
+    display: flex;
+    align-items: center;
+  }
   .head .opener {
     flex: 1;
     display: flex;
@@ -88,8 +183,17 @@
     background: none;
     text-align: left;
   }
-  .words { flex: 1; display: grid; gap: 2px; }
-  .quick { flex: none; margin-right: 10px; border-color: transparent; background: var(--accentWash); }
+  .words {
+    flex: 1;
+    display: grid;
+    gap: 2px;
+  }
+  .quick {
+    flex: none;
+    margin-right: 10px;
+    border-color: transparent;
+    background: var(--accentWash);
+  }
   .disc {
     flex: none;
     display: grid;
@@ -99,20 +203,36 @@
     border-radius: 50%;
     background: var(--accentWash);
   }
-  .connected .status { color: var(--good); }
-  :is(.away, .flat) .status { color: var(--bad); }
-  :is(.away, .flat) .disc { background: var(--well); opacity: 0.6; }
-  .ringing, .beeping {
+  .connected .status {
+    color: var(--good);
+  }
+  :is(.away, .flat) .status {
+    color: var(--bad);
+  }
+  :is(.away, .flat) .disc {
+    background: var(--well);
+    opacity: 0.6;
+  }
+  .ringing,
+  .beeping {
     border-color: var(--accentLine);
-    .status { color: var(--accentLine); }
+    .status {
+      color: var(--accentLine);
+    }
     .disc {
       background: var(--accent);
-      @media (prefers-reduced-motion: no-preference) { animation: ring 0.12s infinite alternate; }
+      @media (prefers-reduced-motion: no-preference) {
+        animation: ring 0.12s infinite alternate;
+      }
     }
   }
 }
 
 @keyframes ring {
-  from { rotate: -12deg; }
-  to { rotate: 12deg; }
+  from {
+    rotate: -12deg;
+  }
+  to {
+    rotate: 12deg;
+  }
 }

@@ -7,7 +7,9 @@ import { driverFor, drivers } from '../../../App/Services/Bluetooth/Drivers';
 import { createWorld } from '../../../App/Services/Simulator';
 
 const startingWith = (...leads) =>
-  fc.tuple(fc.constantFrom(...leads), fc.uint8Array({ maxLength: 28, size: 'max' })).map(([lead, rest]) => Uint8Array.of(...lead, ...rest));
+  fc
+    .tuple(fc.constantFrom(...leads), fc.uint8Array({ maxLength: 28, size: 'max' }))
+    .map(([lead, rest]) => Uint8Array.of(...lead, ...rest));
 
 const sightings = fc.record({
   localId: fc.constant('one'),
@@ -18,25 +20,33 @@ const sightings = fc.record({
     name: fc.option(fc.string()),
     serviceUuids: fc.constant([]),
     serviceData: fc.record(
-      { [BTHOME_SERVICE]: startingWith([0x40, 0x02], [0x41], [0x43], [0x44], []), [FAMILY_SERVICE]: startingWith([1], []) },
+      {
+        [BTHOME_SERVICE]: startingWith([0x40, 0x02], [0x41], [0x43], [0x44], []),
+        [FAMILY_SERVICE]: startingWith([1], []),
+      },
       { requiredKeys: [] },
     ),
-    manufacturerData: fc.option(startingWith([0x99, 4, 5], [0x99, 4, 3], [0x99, 4, 0xc5], [0xa9, 0x0b, 0x0a], [])),
+    manufacturerData: fc.option(
+      startingWith([0x99, 4, 5], [0x99, 4, 3], [0x99, 4, 0xc5], [0xa9, 0x0b, 0x0a], []),
+    ),
   }),
 });
 
-test.each(drivers)('$id survives any run of advertisements, and emits only storable values', driver => {
-  const known = [{ hardwareId: '0A:1B:2C:3D:4E:5F', pairing: { key: 'not a key' } }];
-  const property = fc.property(fc.array(sightings), run => {
-    const receiver = driver.createReceiver(() => known);
-    for (const [index, sighting] of run.entries()) {
-      const { device, samples } = receiver.hear(sighting, index * SECOND);
-      expect(device.hardwareId && device.model).toBeTruthy();
-      expect(samples.filter(({ value }) => !(value >= -100 && value <= 200))).toEqual([]);
-    }
-  });
-  fc.assert(property, { seed: 20270106, numRuns: 300 });
-});
+test.each(drivers)(
+  '$id survives any run of advertisements, and emits only storable values',
+  driver => {
+    const known = [{ hardwareId: '0A:1B:2C:3D:4E:5F', pairing: { key: 'not a key' } }];
+    const property = fc.property(fc.array(sightings), run => {
+      const receiver = driver.createReceiver(() => known);
+      for (const [index, sighting] of run.entries()) {
+        const { device, samples } = receiver.hear(sighting, index * SECOND);
+        expect(device.hardwareId && device.model).toBeTruthy();
+        expect(samples.filter(({ value }) => !(value >= -100 && value <= 200))).toEqual([]);
+      }
+    });
+    fc.assert(property, { seed: 20270106, numRuns: 300 });
+  },
+);
 
 test('in a crowd of 250, exactly the 50 sensors are recognised', async () => {
   const clock = createManualClock();

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { SIMULATED_KEY } from '../../../App/Services/Simulator';
 import { createRadioBench } from '../../support/radioBench';
 
-const serviceData = objects => `${(3 + objects.length / 2).toString(16).padStart(2, '0')}16d2fc${objects}`;
+const serviceData = objects =>
+  `${(3 + objects.length / 2).toString(16).padStart(2, '0')}16d2fc${objects}`;
 
 describe('events', () => {
   test('each press counts once, however often its packet is repeated', async () => {
@@ -46,7 +47,11 @@ describe('events', () => {
     const bench = createRadioBench({ model: 'shellyThermometer' });
     bench.device.press();
     const [{ device, touched }] = bench.heard;
-    expect([touched, device.signals, bench.driver.traits(device.pairing).cadence]).toEqual([true, ['temperature'], 'periodic']);
+    expect([touched, device.signals, bench.driver.traits(device.pairing).cadence]).toEqual([
+      true,
+      ['temperature'],
+      'periodic',
+    ]);
   });
 });
 
@@ -60,8 +65,14 @@ describe('encryption', () => {
     expect(bench.receiver.unlock({ key: 'abc' })).toBe('keyFormat');
     expect(bench.receiver.unlock({ key: '0'.repeat(32) })).toBe('wrongKey');
 
-    const { device, samples } = bench.receiver.unlock({ key: ` ${SIMULATED_KEY.toUpperCase().replace(/..../g, '$& ')}` });
-    expect(device).toMatchObject({ locked: null, temperature: 19.8, pairing: { key: SIMULATED_KEY } });
+    const { device, samples } = bench.receiver.unlock({
+      key: ` ${SIMULATED_KEY.toUpperCase().replace(/..../g, '$& ')}`,
+    });
+    expect(device).toMatchObject({
+      locked: null,
+      temperature: 19.8,
+      pairing: { key: SIMULATED_KEY },
+    });
     expect(samples).toHaveLength(2);
   });
 
@@ -77,7 +88,10 @@ describe('encryption', () => {
 
   test('a second iPhone tells which sensor it hears by the key that fits', async () => {
     const others = [{ hardwareId: '00:11:22:33:44:55', pairing: { key: 'ff'.repeat(16) } }];
-    const bench = createRadioBench({ model: 'encrypted' }, { os: 'ios', known: [...others, ...known] });
+    const bench = createRadioBench(
+      { model: 'encrypted' },
+      { os: 'ios', known: [...others, ...known] },
+    );
     expect(await bench.find()).toMatchObject({ hardwareId: mac, locked: null, temperature: 19.8 });
   });
 

@@ -48,12 +48,18 @@ describe('a family sensor', () => {
 
   test('takes its interval, sound, ring and forget', async () => {
     const { session, device, clock, finish, samples } = await held({ model: 'familyTemperature' });
-    await finish(Promise.all([session.setInterval(10), session.setSound(false), session.ring(true)]));
+    await finish(
+      Promise.all([session.setInterval(10), session.setSound(false), session.ring(true)]),
+    );
     expect(device.state.get()).toMatchObject({ sound: false, alertLevel: alertLevel.high });
     await clock.advance(MINUTE);
     expect(samples.filter(({ intervalSec }) => intervalSec === 10)).toHaveLength(6);
     await finish(session.forget());
-    expect(device.state.get()).toMatchObject({ ownerKey: null, bonds: [], alertLevel: alertLevel.off });
+    expect(device.state.get()).toMatchObject({
+      ownerKey: null,
+      bonds: [],
+      alertLevel: alertLevel.off,
+    });
   });
 
   test('gives missed events their own time and number, and none twice', async () => {
@@ -65,7 +71,9 @@ describe('a family sensor', () => {
     const { session } = await bench.hold(bench.pairing);
     bench.device.press('single');
     const logged = [];
-    await bench.finish(session.catchUp({ after: null, onPage: page => logged.push(...page.samples) }));
+    await bench.finish(
+      session.catchUp({ after: null, onPage: page => logged.push(...page.samples) }),
+    );
 
     expect(logged).toEqual([{ signal: 'press', value: 2, at: pressedAt, seq: 1 }]);
     expect(bench.samples.at(-1)).toMatchObject({ signal: 'press', value: 1, seq: 2 });
@@ -81,13 +89,16 @@ describe('a family sensor', () => {
     expect(valuesOf('sleepPhase')).toEqual([2, 2, 2, 1]);
   });
 
-  test.each(demoSensors)("the demo's $name is a simulated device", ({ hardwareId, type, protocol, model, pairing }) => {
-    const { world, clock } = createRadioBench({ model: 'raw' });
-    world.addDemoSensor(hardwareId);
-    const device = world.device(`demo-${type}`);
-    expect(asSensor(device)).toEqual({ hardwareId, type, protocol, model, pairing });
-    expect(device.temperature()).toBe(demoTemperatureAt(clock.now()));
-  });
+  test.each(demoSensors)(
+    "the demo's $name is a simulated device",
+    ({ hardwareId, type, protocol, model, pairing }) => {
+      const { world, clock } = createRadioBench({ model: 'raw' });
+      world.addDemoSensor(hardwareId);
+      const device = world.device(`demo-${type}`);
+      expect(asSensor(device)).toEqual({ hardwareId, type, protocol, model, pairing });
+      expect(device.temperature()).toBe(demoTemperatureAt(clock.now()));
+    },
+  );
 });
 
 describe('a standard thermometer', () => {

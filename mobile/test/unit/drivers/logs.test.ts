@@ -2,45 +2,51 @@ import { MINUTE, SECOND } from '@sensor-companion/core/time';
 import { expect, test } from 'vitest';
 import { createRadioBench } from '../../support/radioBench';
 
-const stepsBetween = samples => new Set(samples.slice(1).map(({ at }, index) => at - samples[index].at));
+const stepsBetween = samples =>
+  new Set(samples.slice(1).map(({ at }, index) => at - samples[index].at));
 
 test.each([
   ['ruuvi', 'logBreaks', 'disconnected', 5 * MINUTE, 2880],
   ['familyTemperature', 'logBreaks', 'disconnected', MINUTE, 360],
   ['familyTemperature', 'logLosesFrame', 'failed', MINUTE, 360],
-])('P7: on %s, a download hit by %s resumes with no hole and no duplicate', async (model, fault, reason, step, count) => {
-  const bench = createRadioBench({ model, fault });
-  const { pairing } = (await bench.pair()).device;
-  const samples = [];
-  let after = null;
-  async function download() {
-    const { session, connection } = await bench.hold(pairing);
-    const onPage = page => {
-      samples.push(...page.samples);
-      after = page.cursor;
-    };
-    try {
-      await bench.finish(session.catchUp({ after, onPage }));
-    } finally {
-      session.stop();
-      await connection.close();
+])(
+  'P7: on %s, a download hit by %s resumes with no hole and no duplicate',
+  async (model, fault, reason, step, count) => {
+    const bench = createRadioBench({ model, fault });
+    const { pairing } = (await bench.pair()).device;
+    const samples = [];
+    let after = null;
+    async function download() {
+      const { session, connection } = await bench.hold(pairing);
+      const onPage = page => {
+        samples.push(...page.samples);
+        after = page.cursor;
+      };
+      try {
+        await bench.finish(session.catchUp({ after, onPage }));
+      } finally {
+        session.stop();
+        await connection.close();
+      }
     }
-  }
 
-  await expect(download()).rejects.toMatchObject({ reason });
-  expect(samples.length / count).toBeCloseTo(0.5, 1);
-  await bench.clock.advance(5.7 * SECOND);
-  await download();
-  await download();
+    await expect(download()).rejects.toMatchObject({ reason });
+    expect(samples.length / count).toBeCloseTo(0.5, 1);
+    await bench.clock.advance(5.7 * SECOND);
+    await download();
+    await download();
 
-  expect(samples).toHaveLength(count);
-  expect(stepsBetween(samples)).toEqual(new Set([step]));
-  expect(bench.clock.pendingTimers()).toBe(0);
-});
+    expect(samples).toHaveLength(count);
+    expect(stepsBetween(samples)).toEqual(new Set([step]));
+    expect(bench.clock.pendingTimers()).toBe(0);
+  },
+);
 
 test('a sensor that stops answering ends the download with a time-out', async () => {
   const bench = createRadioBench({ model: 'familyTemperature' });
   const { session } = await bench.hold({});
   bench.device.radio.peer.get().notify = () => {};
-  await expect(bench.finish(session.catchUp({ after: null, onPage() {} }))).rejects.toMatchObject({ reason: 'timeout' });
+  await expect(bench.finish(session.catchUp({ after: null, onPage() {} }))).rejects.toMatchObject({
+    reason: 'timeout',
+  });
 });
