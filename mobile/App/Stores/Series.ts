@@ -2,21 +2,16 @@ import { getExcursions, getFirstReading } from '@sensor-companion/core/api';
 import type { ReadingKind } from '@sensor-companion/core/model';
 import type { Limits } from '@sensor-companion/core/sensorTypes';
 import type { Series, SeriesRequest } from '@sensor-companion/core/series';
-import { DAY, type TimeRange } from '@sensor-companion/core/time';
+import type { TimeRange } from '@sensor-companion/core/time';
 import { keepPreviousData, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { linePoints } from '../Helpers/Charts/reduced';
 import { useFormat } from '../Localization/FormatContext';
 import { keptOffline } from '../Services/Cache';
 import { bestKnown, historyKey, rangeQuery, seriesQuery } from '../Services/History/historyCache';
 import { useLoad } from './Load';
 import { useOwnReadings } from './OwnReadings';
 import { useRuntime } from './RuntimeProvider';
-
-/**
- * Up to a day or two, about a bucket for each point of a phone's width. Longer ranges get fewer, so
- * that a fridge's cycling becomes the band and does not blacken the line.
- */
-const linePoints = (spanMs: number) => (spanMs <= 2 * DAY ? 360 : 130);
 
 interface SeriesOptions {
   points?: number;
@@ -26,7 +21,7 @@ interface SeriesOptions {
 }
 
 function useRequest(kind: ReadingKind, { from, to }: TimeRange, options: SeriesOptions) {
-  const { points = linePoints(to - from), minStepMs } = options;
+  const { points = linePoints({ from, to }), minStepMs } = options;
   const { timeZone } = useFormat().reader;
   return useMemo(
     (): SeriesRequest => ({ kind, from, to, points, timeZone, minStepMs }),

@@ -10,7 +10,7 @@ import {
   type SeriesRequest,
   type Statistics,
 } from '@sensor-companion/core/series';
-import type { TimeRange } from '@sensor-companion/core/time';
+import { DAY, type TimeRange } from '@sensor-companion/core/time';
 import { contains, overlaps, sharedMs } from './plot';
 import type { Trace } from './trace';
 
@@ -25,6 +25,12 @@ export interface Reduced extends Pick<
   /** False when it was pieced together from other ranges. */
   exact: boolean;
 }
+
+/**
+ * Up to a day or two, about a bucket for each point of a phone's width. Longer ranges get fewer, so
+ * that a fridge's cycling becomes the band and does not blacken the line.
+ */
+export const linePoints = ({ from, to }: TimeRange): number => (to - from <= 2 * DAY ? 360 : 130);
 
 function spanning(series: Series): SpanningBucket[] {
   const bucketAt =
