@@ -1,5 +1,4 @@
 import {
-  bucketFinder,
   gridOf,
   isGap,
   joinSeries,
@@ -14,7 +13,7 @@ import { DAY, type TimeRange } from '@sensor-companion/core/time';
 import { contains, overlaps, sharedMs } from './plot';
 import type { Trace } from './trace';
 
-type SpanningBucket = Bucket & TimeRange;
+type SpanningBucket = Omit<Bucket, 'at' | 'last'> & TimeRange;
 
 /** The readings of a range, as far as this phone knows them. */
 export interface Reduced extends Pick<
@@ -32,14 +31,31 @@ export interface Reduced extends Pick<
  */
 export const linePoints = ({ from, to }: TimeRange): number => (to - from <= 2 * DAY ? 360 : 130);
 
-function spanning(series: Series): SpanningBucket[] {
-  const bucketAt =
-    series.stepMs > 0 && bucketFinder(gridOf(series, series.stepMs, series.timeZone));
-  return series.buckets.map(bucket => ({
-    ...bucket,
-    from: bucket.at,
-    to: bucketAt ? bucketAt(bucket.at).to : bucket.at + 1,
-  }));
+// Written out field by field: with no JIT, a spread here costs a tenth of the chart's mount.
+function spanning({ buckets, stepMs, timeZone, from, to }: Series): SpanningBucket[] {
+  const edges = stepMs > 0 ? gridOf({ from, to }, stepMs, timeZone).edges : [];
+  let next = 0;
+  return buckets.map(
+    ({ at, min, mean, max, count, seconds, firstAt, lastAt, intervalSec, counts }) => {
+      while ((edges[next] ?? Infinity) <= at) {
+        next++;
+      }
+      const end = edges[next] ?? at + 1;
+      return {
+        from: at,
+        to: end,
+        min,
+        mean,
+        max,
+        count,
+        seconds,
+        firstAt,
+        lastAt,
+        intervalSec,
+        counts,
+      };
+    },
+  );
 }
 
 /** The server's answer, with the readings that this phone has heard since. */
@@ -48,8 +64,8 @@ export function exactSeries(series: Series, own: readonly Point[] = []): Reduced
   return { ...joined, buckets: spanning(joined), exact: true };
 }
 
-function statisticsOver(buckets: Bucket[]): Statistics | null {
-  const sum = (part: (bucket: Bucket) => number) =>
+function statisticsOver(buckets: Statistics[]): Statistics | null {
+  const sum = (part: (bucket: Statistics) => number) =>
     buckets.reduce((total, bucket) => total + part(bucket), 0);
   const seconds = sum(bucket => bucket.seconds);
   return buckets.length === 0
@@ -63,7 +79,10 @@ function statisticsOver(buckets: Bucket[]): Statistics | null {
       };
 }
 
-const heardIn = ({ firstAt, lastAt }: Bucket): TimeRange => ({ from: firstAt, to: lastAt + 1 });
+const heardIn = ({ firstAt, lastAt }: SpanningBucket): TimeRange => ({
+  from: firstAt,
+  to: lastAt + 1,
+});
 
 /**
  * Stands in while a range loads or cannot be fetched. It takes the cached series that shows most of
