@@ -40,7 +40,5 @@ export const ServerMessage = v.variant('type', [
   v.object({ type: v.literal('sensor'), sensor: Sensor }),
   v.object({ type: v.literal('sensorRemoved'), sensorId: Id }),
   v.object({ type: v.literal('notification'), notification: Notification }),
-  /** Something else changed, which the phone fetches if it cares. */
-  v.object({ type: v.literal('event'), event: v.looseObject({ type: v.string() }) }),
 ]);
 export type ServerMessage = v.InferOutput<typeof ServerMessage>;

@@ -1,10 +1,12 @@
 import type { SensorSample } from '@sensor-companion/core/model';
 import type { Stop } from '@sensor-companion/core/time';
 import { createEmitter } from '../Helpers/emitter';
+import { startAlerts } from '../Services/Alerts';
 import { startReconnection } from '../Services/Api';
 import { startSavingOfflineCache, startSensorCache } from '../Services/Cache';
 import { startCollector } from '../Services/Collector';
 import { startRefreshingHistory } from '../Services/History/historyCache';
+import { startLiveChannel } from '../Services/Live';
 import { openQueue, startUploader } from '../Services/Queue';
 import type { Session } from '../Services/Session';
 import type { Foundation } from './runtime';
@@ -30,8 +32,12 @@ export function startHousehold(runtime: Foundation, session: Session) {
   const queue = openQueue(runtime.device, session.accountId);
   const uploader = own(startUploader({ api, clock, queue, readings }));
   void queue.recent().then(samples => samples.forEach(sensors.hear));
-  const outlet = { emit: readings.emit, changesRules: () => false };
+  const alerts = own(startAlerts({ ...runtime, session, sensors, readings }));
+  const live = own(startLiveChannel({ ...runtime, session, sensors, bookmark: alerts.bookmark }));
+  own(live.onReceive(alerts.receive));
+  const outlet = { emit: readings.emit, changesRules: alerts.wouldChange };
   const collector = own(startCollector({ ...runtime, session, sensors, outlet }));
+  own(alerts.followContact(collector.statuses));
 
   return {
     session,
@@ -40,6 +46,8 @@ export function startHousehold(runtime: Foundation, session: Session) {
     queue,
     uploader,
     collector,
+    alerts,
+    live,
     stop: () => stops.splice(0).forEach(stop => stop()),
   };
 }

@@ -5,6 +5,7 @@ import { startRadio } from '../Services/Bluetooth/radio';
 import type { SensorLink } from '../Services/Bluetooth/SensorLink';
 import { createQueryClient, eraseOfflineCache, restoreOfflineCache } from '../Services/Cache';
 import type { Device } from '../Services/Device/Device';
+import type { OpenSocket } from '../Services/Live';
 import { createSessionKeeper, createSignIn } from '../Services/Session';
 import { startHousehold, type Household } from './household';
 import { createStore } from './store';
@@ -20,6 +21,7 @@ export interface Platform {
   /** Never in a release for phones. */
   allowsPlainHttp: boolean;
   requestTimeoutMs?: number;
+  openSocket?: OpenSocket;
 }
 
 function createFoundation(platform: Platform) {
@@ -36,6 +38,7 @@ function createFoundation(platform: Platform) {
     clock,
     sessionKeeper,
     api,
+    openSocket: platform.openSocket ?? ((url: string) => new WebSocket(url)),
     radio: startRadio(platform.link, device, clock),
     signIn: createSignIn({ api, sessionKeeper, device, allowsPlainHttp }),
     queryClient: createQueryClient(),
@@ -77,6 +80,7 @@ export function createRuntime(platform: Platform) {
   const stops = [
     sessionKeeper.session.subscribe(() => {
       if (household.get() !== undefined) {
+        void household.get()?.alerts.erase();
         endHousehold();
         household.set(null);
         settled = settled.then(followSession);

@@ -1,4 +1,5 @@
 import { onTestFinished } from 'vitest';
+import WebSocket from 'ws';
 import { signInDirectly } from '../../../server/src/auth/operator';
 import { createWorld } from '../../App/Services/Simulator';
 import { createRuntime } from '../../App/Stores/runtime';
@@ -14,6 +15,7 @@ export async function startApp(server, { clock = server.clock, ...platform } = {
     link: createWorld(clock).createPhone().link,
     defaultServerUrl: server.url,
     allowsPlainHttp: true,
+    openSocket: url => new WebSocket(url),
     clock,
     ...platform,
   });

@@ -48,10 +48,9 @@ export function createForwarder({ database, log }: Server, phones: Phones) {
           : tell(phones.ofDevice(accountId, deviceId), { type: 'notification', notification });
       }
       case 'deviceRemoved':
-        phones.ofDevice(accountId, event.deviceId).forEach(({ socket }) => socket.terminate());
-        return tell(household, { type: 'event', event });
-      default:
-        return tell(household, { type: 'event', event });
+        return phones
+          .ofDevice(accountId, event.deviceId)
+          .forEach(({ socket }) => socket.terminate());
     }
   };
 }

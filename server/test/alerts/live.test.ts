@@ -22,7 +22,7 @@ async function expectHouseholdIsTold(writeTo, listenTo) {
 
   await expect.poll(() => phone.of('sensorRemoved')).toMatchObject([{ sensorId: sensor.id }]);
   expect(phone.of('notification')).toMatchObject([{ notification: { event: 'temperature' } }]);
-  expect(stranger.messages.filter(({ type }) => type !== 'event')).toEqual([{ type: 'ready' }]);
+  expect(stranger.messages).toEqual([{ type: 'ready' }]);
 }
 
 test("a household's phones, and no others, hear of its sensors, readings and alerts", async () => {

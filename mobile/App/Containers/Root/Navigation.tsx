@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useIsSignedIn } from '../../Stores/RuntimeProvider';
 import { useIsDark, usePalette } from '../../Theme';
 import { LinkDialog } from '../SignIn/LinkDialog';
+import { AlertTaps } from './AlertTaps';
 import { SignedInStack, SignedOutStack } from './Stacks';
 
 const keepDocumentTitle = { enabled: false };
@@ -18,6 +19,7 @@ export function Navigation() {
   return (
     <NavigationContainer theme={theme} documentTitle={keepDocumentTitle}>
       {signedIn ? <SignedInStack /> : <SignedOutStack />}
+      {signedIn && <AlertTaps />}
       <LinkDialog />
     </NavigationContainer>
   );

@@ -122,7 +122,8 @@ export function startAlerts({ api, clock, device, session, sensors, readings }: 
         }
       }),
     /** For sign-out. */
-    erase: () => Promise.all([ledger.erase(), rules.erase()]),
+    erase: () =>
+      Promise.allSettled([device.notifications.cancelAll(), ledger.erase(), rules.erase()]),
     stop() {
       stopped = true;
       stops.forEach(stop => stop());

@@ -10,7 +10,8 @@ import { MINUTE, SECOND, toIso, type Clock, type Stop } from '@sensor-companion/
 import { createEmitter, createObservable, type Observable } from '../../Helpers/emitter';
 import type { Api } from '../Api';
 import type { SensorCache } from '../Cache';
-import type { AppState } from '../Device/Device';
+import type { AppState, Device } from '../Device/Device';
+import type { Session } from '../Session';
 import { linkSocket, type OpenSocket } from './socketLink';
 
 const POLL_MS = 5 * SECOND;
@@ -27,9 +28,9 @@ export interface Bookmark {
 interface Dependencies {
   api: Api;
   clock: Clock;
-  serverUrl: string;
+  session: Pick<Session, 'serverUrl'>;
   openSocket: OpenSocket;
-  appState: Observable<AppState>;
+  device: Pick<Device, 'appState'>;
   sensors: SensorCache;
   bookmark: Bookmark;
 }
@@ -38,9 +39,9 @@ export type LiveChannel = ReturnType<typeof startLiveChannel>;
 
 /** Brings the household's changes and notifications by WebSocket, and by polling while it is down. */
 export function startLiveChannel(deps: Dependencies) {
-  const { api, clock, serverUrl, openSocket, appState, sensors, bookmark } = deps;
+  const { api, clock, session, openSocket, sensors, bookmark } = deps;
+  const { appState } = deps.device;
   const received = createEmitter<Notification>();
-  const events = createEmitter<Extract<ServerMessage, { type: 'event' }>['event']>();
   const way = createObservable<'socket' | 'polling'>('polling');
   let link: ReturnType<typeof linkSocket> | undefined;
   let stopPolling: Stop | undefined;
@@ -95,8 +96,6 @@ export function startLiveChannel(deps: Dependencies) {
         return sensors.drop(message.sensorId);
       case 'notification':
         return received.emit(message.notification);
-      case 'event':
-        return events.emit(message.event);
     }
   }
 
@@ -120,7 +119,7 @@ export function startLiveChannel(deps: Dependencies) {
     try {
       const pushToken = await push.registerDevice();
       if (!stopped) {
-        const socket = openSocket(serverUrl.replace(/^http/i, 'ws') + LIVE_PATH);
+        const socket = openSocket(session.serverUrl.replace(/^http/i, 'ws') + LIVE_PATH);
         const pingEveryMs = () => PING_MS[appState.get()];
         const handlers = { onMessage: take, onLost: retryLater };
         link = linkSocket({ socket, pushToken, clock, pingEveryMs, ...handlers });
@@ -140,8 +139,6 @@ export function startLiveChannel(deps: Dependencies) {
 
   return {
     ...push,
-    /** Changes other than those of sensors, such as a device signed out. Only the socket has them. */
-    events: { subscribe: events.subscribe },
     way: way as Observable<'socket' | 'polling'>,
     stop() {
       stopped = true;

@@ -1,0 +1,38 @@
+import { sendTestAlert } from '@sensor-companion/core/api';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useObservable } from '../Helpers/useObservable';
+import { useHousehold, useRuntime } from './RuntimeProvider';
+import { useNow } from './useNow';
+
+/** `until` is undefined unless the sensor is muted on this phone now. */
+export function useMute(sensorId: string) {
+  const { alerts } = useHousehold();
+  const end = useObservable(alerts.mutes)[sensorId] ?? 0;
+  return { until: end > useNow() ? end : undefined, unmute: () => alerts.unmute(sensorId) };
+}
+
+export const useLiveWay = () => useObservable(useHousehold().live.way);
+
+/** Sends an alert through the server, and sees it come back. */
+export function useTestAlert(sensorId: string) {
+  const { api } = useRuntime();
+  const { live } = useHousehold();
+  // It may come back before the reply that names it.
+  const [received, setReceived] = useState<string[]>([]);
+  useEffect(() => live.onReceive(({ episode }) => setReceived(all => [...all, episode])), [live]);
+  const { mutate, data, error, isPending } = useMutation({
+    mutationFn: () => api.call(sendTestAlert, { body: { sensorId } }),
+  });
+  const arrived = data && received.includes(data.episode);
+  return { send: () => mutate(), isPending, error, sent: data !== undefined, arrived };
+}
+
+/** Calls `open` with the sensor of a tapped alert, also one whose tap started the app. */
+export function useAlertTaps(open: (sensorId: string) => void) {
+  const { notifications } = useRuntime().device;
+  useEffect(
+    () => notifications.onAction('open', ({ data }) => void (data.sensorId && open(data.sensorId))),
+    [notifications, open],
+  );
+}
