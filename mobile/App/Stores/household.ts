@@ -1,8 +1,9 @@
 import type { SensorSample } from '@sensor-companion/core/model';
-import type { Stop } from '@sensor-companion/core/time';
+import { systemClock, type Stop } from '@sensor-companion/core/time';
 import { createEmitter } from '../Helpers/emitter';
 import { startAlerts } from '../Services/Alerts';
 import { startReconnection } from '../Services/Api';
+import { startBehaviours } from '../Services/Behaviours';
 import { startSavingOfflineCache, startSensorCache } from '../Services/Cache';
 import { startCollector } from '../Services/Collector';
 import { startRefreshingHistory } from '../Services/History/historyCache';
@@ -38,6 +39,17 @@ export function startHousehold(runtime: Foundation, session: Session) {
   const outlet = { emit: readings.emit, changesRules: alerts.wouldChange };
   const collector = own(startCollector({ ...runtime, session, sensors, outlet }));
   own(alerts.followContact(collector.statuses));
+  const phoneClock = runtime.platform.clock ?? systemClock;
+  const behaviours = own(
+    startBehaviours(sensors, {
+      ...runtime,
+      deviceId: session.deviceId,
+      phoneClock,
+      readings,
+      collector,
+      alerts,
+    }),
+  );
 
   return {
     session,
@@ -48,6 +60,7 @@ export function startHousehold(runtime: Foundation, session: Session) {
     collector,
     alerts,
     live,
+    behaviours,
     stop: () => stops.splice(0).forEach(stop => stop()),
   };
 }

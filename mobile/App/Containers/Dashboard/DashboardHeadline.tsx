@@ -1,7 +1,7 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import { View } from 'react-native';
 import { AppText } from '../../Components/AppText';
-import { panelOf } from '../SensorPanels';
+import { useHeadline } from '../SensorPanels/useHeadline';
 import { useWording } from '../SensorPanels/useWording';
 import { batteryText, lastSeenText } from '../SensorPanels/vitals';
 
@@ -10,7 +10,7 @@ const SHORT_HEADLINE = 10;
 
 export function DashboardHeadline({ sensor }: { sensor: Sensor }) {
   const wording = useWording();
-  const { text, tone, status } = panelOf(sensor.type).headline(sensor, wording);
+  const { text, tone, status } = useHeadline(sensor, wording);
   const vitals = [lastSeenText(sensor, wording), batteryText(sensor, wording)];
   return (
     <View testID="headline">

@@ -20,7 +20,7 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
   const { DashboardChart, Controls } = panelOf(sensor.type);
   return (
     <Page wide title={sensor.name} onBack={navigation.goBack}>
-      <DashboardHeadline sensor={sensor} />
+      <DashboardHeadline key={sensor.type} sensor={sensor} />
       <LinkNotice sensor={sensor} />
       {DashboardChart && <DashboardChart sensor={sensor} />}
       {Controls && <Controls sensor={sensor} />}

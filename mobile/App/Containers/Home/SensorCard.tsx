@@ -1,3 +1,4 @@
+import type { Sensor } from '@sensor-companion/core/model';
 import { isBatteryLow } from '@sensor-companion/core/rules';
 import { sensorTypeOf } from '@sensor-companion/core/sensorTypes';
 import { memo } from 'react';
@@ -8,7 +9,7 @@ import { IconDisc } from '../../Components/IconDisc';
 import { Tappable } from '../../Components/Tappable';
 import { useSensor } from '../../Stores/Sensors';
 import { useTextScale } from '../../Theme';
-import { panelOf } from '../SensorPanels';
+import { useHeadline } from '../SensorPanels/useHeadline';
 import { useWording } from '../SensorPanels/useWording';
 import { batteryText, lastSeenText } from '../SensorPanels/vitals';
 import { useStyles } from './styles';
@@ -20,16 +21,11 @@ interface Props {
   onOpen: (sensorId: string) => void;
 }
 
-export const SensorCard = memo(function SensorCard({ sensorId, onOpen }: Props) {
-  const sensor = useSensor(sensorId);
+function Card({ sensor, onOpen }: { sensor: Sensor } & Pick<Props, 'onOpen'>) {
   const wording = useWording();
   const styles = useStyles();
   const stacked = useTextScale() > LARGE_TEXT;
-  if (!sensor) {
-    return null;
-  }
-
-  const { text, tone, status } = panelOf(sensor.type).headline(sensor, wording);
+  const { text, tone, status } = useHeadline(sensor, wording);
   const warning = tone === 'bad' ? status?.text : undefined;
   const lastSeen = lastSeenText(sensor, wording);
   const spoken = [sensor.name, text, warning, batteryText(sensor, wording), lastSeen];
@@ -37,7 +33,7 @@ export const SensorCard = memo(function SensorCard({ sensorId, onOpen }: Props) 
   return (
     <Tappable
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => onOpen(sensorId)}
+      onPress={() => onOpen(sensor.id)}
       style={styles.card}
     >
       <IconDisc icon={sensorTypeOf(sensor.type).icon} />
@@ -68,4 +64,9 @@ export const SensorCard = memo(function SensorCard({ sensorId, onOpen }: Props) 
       </View>
     </Tappable>
   );
+}
+
+export const SensorCard = memo(function CardById({ sensorId, onOpen }: Props) {
+  const sensor = useSensor(sensorId);
+  return sensor ? <Card key={sensor.type} sensor={sensor} onOpen={onOpen} /> : null;
 });

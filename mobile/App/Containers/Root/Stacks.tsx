@@ -3,6 +3,10 @@ import { AccountScreen } from '../Account/AccountScreen';
 import { DashboardScreen } from '../Dashboard/DashboardScreen';
 import { HistoryScreen } from '../History/HistoryScreen';
 import { HomeScreen } from '../Home/HomeScreen';
+import { CameraScreen } from '../SensorPanels/button/CameraScreen';
+import { AlarmScreen } from '../SensorPanels/sleep/AlarmScreen';
+import { EditNightScreen } from '../SensorPanels/sleep/EditNightScreen';
+import { usePromptedScreens } from '../SensorPanels/usePromptedScreens';
 import { CodeScreen } from '../SignIn/CodeScreen';
 import { SignInScreen } from '../SignIn/SignInScreen';
 import type { Routes } from './routes';
@@ -20,12 +24,16 @@ export function SignedOutStack() {
 }
 
 export function SignedInStack() {
+  usePromptedScreens();
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="EditNight" component={EditNightScreen} />
+      <Stack.Screen name="Camera" component={CameraScreen} />
+      <Stack.Screen name="Alarm" component={AlarmScreen} options={{ gestureEnabled: false }} />
     </Stack.Navigator>
   );
 }

@@ -8,6 +8,9 @@ export type Routes = {
   Dashboard: { sensorId: string };
   History: { sensorId: string };
   SensorSettings: { sensorId: string };
+  EditNight: { sensorId: string };
+  Alarm: undefined;
+  Camera: undefined;
   Account: undefined;
 };
 

@@ -37,6 +37,8 @@ export interface SettingsFieldsProps {
 export interface SensorPanel extends PanelCharts {
   /** Pure and without fetching, since Home calls it for every card. */
   headline(sensor: Sensor, wording: Wording): Headline;
+  /** For a headline that needs records or the radio. `headline` stands while it gives none. */
+  useHeadline?(sensor: Sensor, wording: Wording): Headline | undefined;
   /** The type's own rows on the Dashboard, such as Arm or Ring. */
   Controls?: ComponentType<{ sensor: Sensor }>;
   /** Says in plain words what will happen under these settings. */

@@ -1,5 +1,6 @@
 import type { SensorPanel } from '../SensorPanel';
 import { unknownCharts } from './charts';
+import { UnknownCard } from './UnknownCard';
 import { batteryText } from '../vitals';
 
 export const unknownPanel: SensorPanel = {
@@ -7,4 +8,5 @@ export const unknownPanel: SensorPanel = {
   headline: (sensor, wording) => ({
     text: batteryText(sensor, wording) ?? wording.t('home.noReading'),
   }),
+  Controls: UnknownCard,
 };

@@ -1,0 +1,28 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import { mergeSettings } from '@sensor-companion/core/sensorTypes';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '../../../Components/ActionButton';
+import { useCameraRequest } from '../../../Stores/Behaviours';
+import { OtherPhoneBanner } from '../shared/Banners';
+import { useSaveAtOnce } from '../shared/useSaveAtOnce';
+import { PressMappings } from './PressMappings';
+
+export function ButtonControls({ sensor }: { sensor: Sensor }) {
+  const { t } = useTranslation();
+  const { save, underWay = {}, readOnly } = useSaveAtOnce(sensor.id);
+  const [, requestCamera] = useCameraRequest();
+  return (
+    <>
+      <OtherPhoneBanner sensor={sensor} title={t('button.otherPhone')} />
+      <PressMappings settings={mergeSettings(sensor, underWay)} change={save} disabled={readOnly} />
+      {Object.values(sensor.config).includes('photo') && (
+        <ActionButton
+          look="outlined"
+          icon="camera-outline"
+          label={t('button.openCamera')}
+          onPress={() => requestCamera({ shoot: false })}
+        />
+      )}
+    </>
+  );
+}

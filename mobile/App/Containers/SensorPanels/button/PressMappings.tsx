@@ -1,0 +1,85 @@
+import type { PressPattern } from '@sensor-companion/core/model';
+import { buttonActions, pressPatterns } from '@sensor-companion/core/sensorTypes';
+import type { ButtonAction, ButtonConfig } from '@sensor-companion/core/sensorTypes';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../../Components/Dialog';
+import { Icon } from '../../../Components/Icon';
+import { ListRow } from '../../../Components/ListRow';
+import { Section } from '../../../Components/Section';
+import { useMediaReach } from '../../../Stores/Behaviours';
+import type { SettingsFieldsProps } from '../SensorPanel';
+
+const patternIcons: Record<PressPattern, string> = {
+  single: 'gesture-tap',
+  double: 'gesture-double-tap',
+  long: 'gesture-tap-hold',
+};
+
+/** What this phone's OS, or a missing service, takes away from each action. */
+function useLimits(): Partial<Record<ButtonAction, string>> {
+  const { t } = useTranslation();
+  const media = {
+    anyPlayer: undefined,
+    musicApp: t('button.limits.musicApp'),
+    none: t('button.limits.noMedia'),
+  }[useMediaReach()];
+  return {
+    photo: t('button.limits.photo'),
+    playPause: media,
+    nextTrack: media,
+    automation: t('button.limits.automation'),
+  };
+}
+
+type Props = Pick<SettingsFieldsProps, 'settings' | 'change'> & { disabled?: boolean };
+
+export function PressMappings({ settings, change, disabled }: Props) {
+  const { t } = useTranslation();
+  const limits = useLimits();
+  const [choosing, setChoosing] = useState<PressPattern>();
+  const config = settings.config as ButtonConfig;
+
+  function choose(pattern: PressPattern, action: ButtonAction) {
+    setChoosing(undefined);
+    change({ config: { [pattern]: action } });
+  }
+
+  return (
+    <Section>
+      {pressPatterns.map(pattern => (
+        <ListRow
+          key={pattern}
+          icon={patternIcons[pattern]}
+          title={t(`button.patterns.${pattern}`)}
+          detail={[t(`button.actions.${config[pattern]}`), limits[config[pattern]]]
+            .filter(Boolean)
+            .join('. ')}
+          disabled={disabled}
+          onPress={() => setChoosing(pattern)}
+        />
+      ))}
+      {choosing && (
+        <Dialog
+          visible
+          title={t(`button.patterns.${choosing}`)}
+          onDismiss={() => setChoosing(undefined)}
+        >
+          <Section>
+            {buttonActions.map(action => (
+              <ListRow
+                key={action}
+                title={t(`button.actions.${action}`)}
+                detail={limits[action]}
+                trailing={
+                  action === config[choosing] ? <Icon name="check" tone="accentLine" /> : null
+                }
+                onPress={() => choose(choosing, action)}
+              />
+            ))}
+          </Section>
+        </Dialog>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import { leftBehindRule, type Place } from '@sensor-companion/core/sensorTypes';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../Components/AppText';
+import { Banner } from '../../../Components/Banner';
+import { Section } from '../../../Components/Section';
+import { StaticMap } from '../../../Components/StaticMap';
+import { usePermission } from '../../../Stores/Permissions';
+import { space } from '../../../Theme';
+import type { Wording } from '../SensorPanel';
+import { PermissionBanner } from '../shared/Banners';
+import { contactOf } from '../shared/contact';
+import { whenText } from '../shared/wording';
+import { useWording } from '../useWording';
+
+// A decimal point in every locale, so that a map app takes the text when it is pasted.
+const coordinatesOf = ({ latitude, longitude }: Place, { t }: Wording) =>
+  t('finder.coordinates', {
+    latitude: Math.abs(latitude).toFixed(5),
+    northSouth: t(latitude < 0 ? 'finder.south' : 'finder.north'),
+    longitude: Math.abs(longitude).toFixed(5),
+    eastWest: t(longitude < 0 ? 'finder.west' : 'finder.east'),
+  });
+
+function PlaceOnMap({ place }: { place: Place & { at: number } }) {
+  const wording = useWording();
+  const { t, format } = wording;
+  const coordinates = coordinatesOf(place, wording);
+  const when = whenText(place.at, wording);
+  return (
+    <>
+      <StaticMap
+        {...place}
+        label={t('finder.mapLabel', { coordinates })}
+        credit={t('finder.mapCredit')}
+      />
+      <View>
+        <AppText selectable>{coordinates}</AppText>
+        <AppText variant="small" tone="muted">
+          {place.accuracyM === undefined
+            ? when
+            : t('finder.placeTime', { when, metres: format.number(place.accuracyM) })}
+        </AppText>
+      </View>
+    </>
+  );
+}
+
+/** A place that another phone kept is shown even where this one has no permission. */
+export function LastLocation({ sensor }: { sensor: Sensor }) {
+  const { t } = useWording();
+  const mayLocate = usePermission('location').status === 'granted';
+  const { lastPlace } = contactOf(sensor, leftBehindRule);
+  return (
+    <Section title={t('finder.lastLocation')}>
+      <View style={styles.area}>
+        <PermissionBanner
+          permission="location"
+          icon="map-marker-off-outline"
+          title={t('finder.locationOff')}
+          detail={t('finder.locationOffDetail')}
+        />
+        {lastPlace && <PlaceOnMap place={lastPlace} />}
+        {mayLocate && !lastPlace && (
+          <Banner
+            level="info"
+            icon="map-marker-outline"
+            title={t('finder.noPlace')}
+            detail={t('finder.noPlaceDetail')}
+          />
+        )}
+        {mayLocate && (
+          <PermissionBanner
+            permission="backgroundLocation"
+            icon="map-marker-alert-outline"
+            title={t('finder.backgroundOff')}
+          />
+        )}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ area: { gap: space.s, paddingTop: space.s } });

@@ -1,0 +1,37 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../../Components/Banner';
+import type { PermissionName } from '../../../Services/Device/Permissions';
+import { useMainPhone } from '../../../Stores/Behaviours';
+import { usePermission } from '../../../Stores/Permissions';
+import { useSaveAtOnce } from './useSaveAtOnce';
+
+/** Shown where another phone does the sensor's job, with the way to take it over. */
+export function OtherPhoneBanner({ sensor, title }: { sensor: Sensor; title: string }) {
+  const { t } = useTranslation();
+  const { deviceId, isThisPhone } = useMainPhone(sensor);
+  const { save, readOnly } = useSaveAtOnce(sensor.id);
+  const action = {
+    label: t('panels.useThisPhone'),
+    onPress: () => save({ mainDeviceId: deviceId }),
+  };
+  return isThisPhone ? null : (
+    <Banner level="info" icon="cellphone" title={title} action={readOnly ? undefined : action} />
+  );
+}
+
+interface PermissionProps {
+  permission: PermissionName;
+  icon: string;
+  title: string;
+  detail?: string;
+}
+
+/** Shown while a permission is missing. */
+export function PermissionBanner({ permission, ...banner }: PermissionProps) {
+  const { t } = useTranslation();
+  const { isMissing, mend } = usePermission(permission);
+  return isMissing ? (
+    <Banner {...banner} action={{ label: t('panels.allow'), onPress: mend }} />
+  ) : null;
+}

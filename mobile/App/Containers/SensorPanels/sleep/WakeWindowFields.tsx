@@ -1,0 +1,77 @@
+import { wakeDays, wakesOn, type WakeWindow } from '@sensor-companion/core/sensorTypes';
+import { View } from 'react-native';
+import { AppText } from '../../../Components/AppText';
+import { DateTimeField } from '../../../Components/DateTimeField';
+import { Section } from '../../../Components/Section';
+import { Tappable } from '../../../Components/Tappable';
+import { corner, size, space, themedStyles, useTextScale } from '../../../Theme';
+import type { SettingsFieldsProps } from '../SensorPanel';
+import { useWording } from '../useWording';
+import { weekdayName, WEEKDAYS } from './wakeText';
+
+const TIME_FIELD_WIDTH = 140;
+
+export function WakeWindowFields({ settings, change, errors }: SettingsFieldsProps) {
+  const { t, format } = useWording();
+  const styles = useStyles();
+  const flexBasis = TIME_FIELD_WIDTH * useTextScale();
+  const window = settings.config as WakeWindow;
+  const { days } = window;
+  return (
+    <View style={styles.fields}>
+      {(days !== wakeDays.none || errors['config.latest'] !== undefined) && (
+        <View style={styles.times}>
+          {(['earliest', 'latest'] as const).map(edge => (
+            <View key={edge} style={[styles.time, { flexBasis }]}>
+              <DateTimeField
+                mode="time"
+                label={t(`sleep.${edge}`)}
+                value={window[edge]}
+                error={errors[`config.${edge}`]}
+                onChange={time => change({ config: { [edge]: time } })}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+      <Section title={t('sleep.days')}>
+        <View style={styles.days}>
+          {WEEKDAYS.map(weekday => {
+            const on = wakesOn(days, weekday);
+            return (
+              <Tappable
+                key={weekday}
+                role="checkbox"
+                aria-checked={on}
+                onPress={() => change({ config: { days: days ^ (1 << weekday) } })}
+                style={[styles.day, on && styles.chosen]}
+              >
+                <AppText variant={on ? 'smallStrong' : 'small'} tone={on ? 'onAccent' : 'muted'}>
+                  {weekdayName(weekday, format)}
+                </AppText>
+              </Tappable>
+            );
+          })}
+        </View>
+      </Section>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  fields: { gap: space.m },
+  times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
+  time: { flexGrow: 1 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },
+  day: {
+    flexGrow: 1,
+    minWidth: size.touch,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: corner.control,
+    backgroundColor: palette.well,
+  },
+  chosen: { backgroundColor: palette.accent },
+}));

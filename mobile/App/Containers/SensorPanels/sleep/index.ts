@@ -1,0 +1,62 @@
+import {
+  timeAsleep,
+  wakeDays,
+  type Night,
+  type WakeWindow,
+} from '@sensor-companion/core/sensorTypes';
+import { DAY, MINUTE } from '@sensor-companion/core/time';
+import { useLatestNight } from '../../../Stores/Records';
+import type { SensorPanel, Wording } from '../SensorPanel';
+import { sleepCharts } from './charts';
+import { SleepControls } from './SleepControls';
+import { daysText, timesOf } from './wakeText';
+import { WakeWindowFields } from './WakeWindowFields';
+
+const STILL_RECORDING = 5 * MINUTE;
+
+function whichNight({ wakeAt, edited }: Night, { t, format, now }: Wording): string {
+  if (!edited && now - wakeAt < STILL_RECORDING) {
+    return t('sleep.asleepSoFar');
+  }
+  return now - wakeAt < DAY
+    ? t('sleep.asleepLastNight')
+    : t('sleep.asleepOn', { day: format.date(wakeAt, 'weekdayDay') });
+}
+
+export const sleepPanel: SensorPanel = {
+  ...sleepCharts,
+  headline: (_, { t }) => ({ text: t('sleep.noNight'), tone: 'muted' }),
+
+  useHeadline(sensor, wording) {
+    const { night, isKnown } = useLatestNight(sensor);
+    if (!isKnown && sensor.latest.sleepPhase) {
+      return { text: '…', tone: 'muted' };
+    }
+    return (
+      night && {
+        text: wording.format.duration(timeAsleep(night)),
+        status: { text: whichNight(night, wording), tone: 'muted' },
+      }
+    );
+  },
+
+  Controls: SleepControls,
+  Fields: WakeWindowFields,
+
+  setupSentence({ config }, wording) {
+    const window = config as WakeWindow;
+    return window.days === wakeDays.none
+      ? wording.t('sleep.sentenceNoAlarm')
+      : wording.t('sleep.sentence', {
+          ...timesOf(window, wording),
+          days: daysText(window.days, wording),
+        });
+  },
+
+  presetDetail({ config }, wording) {
+    const window = config as WakeWindow;
+    return window.days === wakeDays.none
+      ? wording.t('sleep.recordOnly')
+      : wording.t('sleep.window', timesOf(window, wording));
+  },
+};

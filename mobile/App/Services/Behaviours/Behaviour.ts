@@ -1,0 +1,45 @@
+import type { Sample, Sensor, SensorSample } from '@sensor-companion/core/model';
+import type { UpcomingAlert } from '@sensor-companion/core/rules';
+import type { Clock } from '@sensor-companion/core/time';
+import type { Emitter, WritableObservable } from '../../Helpers/emitter';
+import type { Collector } from '../Collector/Collector';
+import type { Device } from '../Device/Device';
+import type { AlarmBell } from './alarmBell';
+
+/** Each new request with `shoot` asks for one picture. */
+export interface CameraRequest {
+  shoot: boolean;
+}
+
+export interface BehaviourDependencies {
+  deviceId: string;
+  /** Agrees with the server and with the times of readings. */
+  clock: Clock;
+  /** The time on the phone's own screen, by which its OS fires what was scheduled. */
+  phoneClock: Clock;
+  device: Device;
+  readings: Emitter<SensorSample>;
+  collector: Pick<Collector, 'statuses'>;
+  alerts: { schedule(sensorId: string, upcoming: UpcomingAlert[]): void };
+  bell: AlarmBell;
+  /** Null while the camera is closed. */
+  camera: WritableObservable<CameraRequest | null>;
+}
+
+export interface RunningBehaviour {
+  /** The sensor has changed, or the app has come to the front. */
+  update?(): void;
+  onReading?(reading: Sample): void;
+  /** The sensor is gone: take back what was left with the OS. */
+  onRemoved?(): void;
+  stop?(): void;
+}
+
+/** What a phone does for one sensor of a type, with or without a screen. */
+export type Behaviour = (sensor: () => Sensor, deps: BehaviourDependencies) => RunningBehaviour;
+
+/** A sensor without a main phone leaves the job to every phone, rather than to none. */
+export const isMainPhone = (
+  { mainDeviceId }: Pick<Sensor, 'mainDeviceId'>,
+  deviceId: string,
+): boolean => mainDeviceId === null || mainDeviceId === deviceId;

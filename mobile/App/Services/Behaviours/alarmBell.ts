@@ -1,0 +1,70 @@
+import * as v from 'valibot';
+import { createObservable } from '../../Helpers/emitter';
+import { parseJson } from '../../Helpers/parseJson';
+import { i18n } from '../../Localization/i18n';
+import type { Device } from '../Device/Device';
+import type { Notice } from '../Device/Notifications';
+
+const STORAGE_KEY = 'wakeAlarms.v1';
+const STOP_ALARM = 'stopAlarm';
+
+/** One morning's alarm, known by the latest time of its window. */
+export interface Alarm {
+  sensorId: string;
+  latestAt: number;
+}
+
+const LastAlarms = v.record(
+  v.string(),
+  v.object({ sensorId: v.string(), latestAt: v.number(), stopped: v.boolean() }),
+);
+
+const noticeId = ({ sensorId, latestAt }: Alarm) => `wake:${sensorId}:${latestAt}`;
+
+export const alarmNotice = (alarm: Alarm, sensorName: string): Notice => ({
+  id: noticeId(alarm),
+  title: i18n.t('sleep.alarmTitle'),
+  body: sensorName,
+  sound: 'alarm',
+  tapAction: STOP_ALARM,
+  actions: [{ id: STOP_ALARM, title: i18n.t('sleep.stopAlarm') }],
+  data: { sensorId: alarm.sensorId, latestAt: String(alarm.latestAt) },
+});
+
+export type AlarmBell = ReturnType<typeof startAlarmBell>;
+
+/** Remembers which alarms have rung and been stopped, so that none rings twice, restart or not. */
+export function startAlarmBell({ notifications, storage }: Device) {
+  /** By sensor id. Null until storage has been read. */
+  const lastAlarms = createObservable<v.InferOutput<typeof LastAlarms> | null>(null);
+  const restored = storage
+    .getItem(STORAGE_KEY)
+    .catch(() => null)
+    .then(stored => lastAlarms.set(parseJson(LastAlarms, stored) ?? {}));
+
+  async function note({ sensorId, latestAt }: Alarm, stopped: boolean) {
+    lastAlarms.set({ ...lastAlarms.get(), [sensorId]: { sensorId, latestAt, stopped } });
+    // Unsaved, the worst is a second ring after a restart inside the window.
+    await storage.setItem(STORAGE_KEY, JSON.stringify(lastAlarms.get())).catch(() => {});
+  }
+
+  async function silence(alarm: Alarm) {
+    await restored;
+    await Promise.all([notifications.cancel(noticeId(alarm)), note(alarm, true)]);
+  }
+
+  return {
+    lastAlarms,
+    silence,
+    /** For an alarm that the OS has sounded by itself. */
+    noteRung: (alarm: Alarm) => void note(alarm, false),
+    ring(alarm: Alarm, sensorName: string) {
+      void notifications.cancel(noticeId(alarm));
+      void notifications.show(alarmNotice(alarm, sensorName));
+      void note(alarm, false);
+    },
+    stop: notifications.onAction(STOP_ALARM, ({ data: { sensorId = '', latestAt } }) =>
+      silence({ sensorId, latestAt: Number(latestAt) }),
+    ),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import { actionOfPress } from '@sensor-companion/core/sensorTypes';
+import { i18n } from '../../Localization/i18n';
+import { isMainPhone, type Behaviour, type BehaviourDependencies } from './Behaviour';
+
+const OPEN_CAMERA = 'openCamera';
+
+function takePhoto({ name }: Sensor, { device, camera }: BehaviourDependencies) {
+  if (device.appState.get() === 'active') {
+    camera.set({ shoot: true });
+    return;
+  }
+  // Neither OS lets an app use the camera from the background.
+  void device.notifications.show({
+    id: OPEN_CAMERA,
+    title: name,
+    body: i18n.t('button.tapForCamera'),
+    sound: 'silent',
+    tapAction: OPEN_CAMERA,
+  });
+}
+
+export const handleCameraNotices = ({ device, camera }: BehaviourDependencies) =>
+  device.notifications.onAction(OPEN_CAMERA, () => camera.set({ shoot: false }));
+
+/** `automation` is not the phone's to do: the server acts on the uploaded press. */
+export const buttonActions: Behaviour = (sensor, deps) => ({
+  onReading(reading) {
+    if (!isMainPhone(sensor(), deps.deviceId)) {
+      return;
+    }
+    const action = actionOfPress(sensor().config, reading, deps.clock.now());
+    if (action === 'photo') {
+      takePhoto(sensor(), deps);
+    } else if (action === 'playPause' || action === 'nextTrack') {
+      // A refusal, such as no access to Music, has no screen to be shown on.
+      deps.device.mediaKeys?.press(action).catch(() => {});
+    }
+  },
+});

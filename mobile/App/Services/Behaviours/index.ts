@@ -1,0 +1,95 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import { leftBehindRule, lostWhileArmedRule } from '@sensor-companion/core/sensorTypes';
+import { createObservable, type Observable } from '../../Helpers/emitter';
+import { startAlarmBell } from './alarmBell';
+import type {
+  Behaviour,
+  BehaviourDependencies,
+  CameraRequest,
+  RunningBehaviour,
+} from './Behaviour';
+import { buttonActions, handleCameraNotices } from './buttonActions';
+import { presenceWatch } from './presenceWatch';
+import { wakeAlarm } from './wakeAlarm';
+
+export { isMainPhone } from './Behaviour';
+
+/** By sensor type. A type that only reports and alerts needs none. */
+const behaviours = new Map<string, Behaviour>([
+  ['button', buttonActions],
+  ['sleep', wakeAlarm],
+  ['finder', presenceWatch({ event: leftBehindRule.event, locates: true, isWanted: () => true })],
+  [
+    'motion',
+    presenceWatch({
+      event: lostWhileArmedRule.event,
+      locates: false,
+      isWanted: ({ config }) => config.armed === true,
+    }),
+  ],
+]);
+
+interface Started {
+  sensor: Sensor;
+  running?: RunningBehaviour;
+}
+
+/** Runs each sensor's behaviour for as long as the household has the sensor. */
+export function startBehaviours(
+  sensors: Observable<Sensor[]>,
+  given: Omit<BehaviourDependencies, 'bell' | 'camera'>,
+) {
+  const bell = startAlarmBell(given.device);
+  const camera = createObservable<CameraRequest | null>(null);
+  const deps = { ...given, bell, camera };
+  const started = new Map<string, Started>();
+
+  function start(sensor: Sensor) {
+    const entry: Started = { sensor };
+    started.set(sensor.id, entry);
+    entry.running = behaviours.get(sensor.type)?.(() => entry.sensor, deps);
+    entry.running?.update?.();
+  }
+
+  function follow() {
+    const current = new Map(sensors.get().map(sensor => [sensor.id, sensor]));
+    for (const [id, { sensor, running }] of started) {
+      if (current.get(id)?.type !== sensor.type) {
+        started.delete(id);
+        running?.onRemoved?.();
+        running?.stop?.();
+      }
+    }
+    // By index, since a behaviour's own reading renews the list while it is being walked.
+    sensors.get().forEach((listed, index) => {
+      const sensor = sensors.get()[index] ?? listed;
+      const entry = started.get(sensor.id);
+      if (!entry) {
+        start(sensor);
+      } else if (entry.sensor !== sensor) {
+        entry.sensor = sensor;
+        entry.running?.update?.();
+      }
+    });
+  }
+
+  const stops = [
+    sensors.subscribe(follow),
+    deps.readings.subscribe(reading =>
+      started.get(reading.sensorId)?.running?.onReading?.(reading),
+    ),
+    deps.device.appState.subscribe(() => started.forEach(({ running }) => running?.update?.())),
+    bell.stop,
+    handleCameraNotices(deps),
+  ];
+  follow();
+
+  return {
+    bell,
+    camera,
+    stop() {
+      stops.forEach(stop => stop());
+      started.forEach(({ running }) => running?.stop?.());
+    },
+  };
+}

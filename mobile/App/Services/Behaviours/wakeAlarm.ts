@@ -1,0 +1,88 @@
+import { sleepPhaseValue, type Sensor } from '@sensor-companion/core/model';
+import { stateHoldsFor, WakeWindow, wakeWindowsIn } from '@sensor-companion/core/sensorTypes';
+import { DAY, MINUTE, type Stop, type TimeRange } from '@sensor-companion/core/time';
+import * as v from 'valibot';
+import { alarmNotice } from './alarmBell';
+import { isMainPhone, type Behaviour } from './Behaviour';
+
+const SCHEDULED_AHEAD = 14 * DAY;
+/** An app that wakes later than this leaves the sound to the OS, which has rung already. */
+const ON_TIME = MINUTE;
+
+function isSleepingLightly({ latest, reportIntervalSec: intervalSec }: Sensor, now: number) {
+  return (
+    latest.sleepPhase?.value === sleepPhaseValue.light &&
+    now - Date.parse(latest.sleepPhase.at) <= stateHoldsFor({ intervalSec })
+  );
+}
+
+/** Rings at the first light phase in the wake window. The OS holds the latest time in advance. */
+export const wakeAlarm: Behaviour = (sensor, { device, deviceId, clock, phoneClock, bell }) => {
+  const sensorId = sensor().id;
+  const group = `wake:${sensorId}`;
+  let handedToOs: string | undefined;
+  let awaited: TimeRange | undefined;
+  let stopTimer: Stop | undefined;
+
+  const lastAlarm = () => bell.lastAlarms.get()?.[sensorId];
+
+  function windowsAhead(now: number): TimeRange[] {
+    // Of the past only the awaited window counts, so that setting a time gone by does not ring.
+    const range = { from: Math.min(now, awaited?.to ?? now), to: now + SCHEDULED_AHEAD };
+    const { timeZone } = device.locale.get();
+    return wakeWindowsIn(v.parse(WakeWindow, sensor().config), range, timeZone).filter(
+      ({ to }) => to !== lastAlarm()?.latestAt && (to >= now || to === awaited?.to),
+    );
+  }
+
+  function handToOs(windows: TimeRange[]) {
+    const notices = windows.map(({ to }) => ({
+      ...alarmNotice({ sensorId, latestAt: to }, sensor().name),
+      at: to,
+    }));
+    if (handedToOs !== JSON.stringify(notices)) {
+      handedToOs = JSON.stringify(notices);
+      void device.notifications.schedule(group, notices);
+    }
+  }
+
+  // Ringing changes `lastAlarms`, which calls this again to move on to the next window.
+  function update() {
+    if (bell.lastAlarms.get() === null) {
+      return;
+    }
+    const now = phoneClock.now();
+    const windows = isMainPhone(sensor(), deviceId) ? windowsAhead(now) : [];
+    const [next] = windows;
+    stopTimer?.();
+    awaited = undefined;
+    if (next && now > next.to + ON_TIME) {
+      bell.noteRung({ sensorId, latestAt: next.to });
+    } else if (
+      next &&
+      (now >= next.to || (now >= next.from && isSleepingLightly(sensor(), clock.now())))
+    ) {
+      bell.ring({ sensorId, latestAt: next.to }, sensor().name);
+    } else {
+      awaited = next;
+      stopTimer = next && phoneClock.after((now < next.from ? next.from : next.to) - now, update);
+      handToOs(windows);
+    }
+  }
+
+  const stops = [device.locale.subscribe(update), bell.lastAlarms.subscribe(update)];
+  return {
+    update,
+    onRemoved() {
+      const last = lastAlarm();
+      handToOs([]);
+      if (last) {
+        void bell.silence(last);
+      }
+    },
+    stop() {
+      stopTimer?.();
+      stops.forEach(stop => stop());
+    },
+  };
+};

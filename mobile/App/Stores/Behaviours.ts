@@ -1,0 +1,39 @@
+import type { Sensor } from '@sensor-companion/core/model';
+import { HOUR } from '@sensor-companion/core/time';
+import { useObservable } from '../Helpers/useObservable';
+import { isMainPhone } from '../Services/Behaviours';
+import { useHousehold, useRuntime } from './RuntimeProvider';
+
+/** An app opened this long after the latest time no longer offers to stop the alarm. */
+const STILL_RINGING = HOUR;
+
+export function useRingingAlarm() {
+  const { clock } = useRuntime();
+  const { bell } = useHousehold().behaviours;
+  const alarm = Object.values(useObservable(bell.lastAlarms) ?? {}).find(
+    ({ stopped, latestAt }) => !stopped && clock.now() - latestAt < STILL_RINGING,
+  );
+  return alarm && { sensorId: alarm.sensorId, stop: () => void bell.silence(alarm) };
+}
+
+export function useCameraRequest() {
+  const { camera } = useHousehold().behaviours;
+  return [useObservable(camera), camera.set] as const;
+}
+
+export function useMainPhone(sensor: Pick<Sensor, 'mainDeviceId'>) {
+  const { deviceId } = useHousehold().session;
+  return { deviceId, isThisPhone: isMainPhone(sensor, deviceId) };
+}
+
+/** Which players this phone's media keys reach. */
+export function useMediaReach(): 'anyPlayer' | 'musicApp' | 'none' {
+  const { mediaKeys, os } = useRuntime().device;
+  if (!mediaKeys) {
+    return 'none';
+  }
+  return os().name === 'ios' ? 'musicApp' : 'anyPlayer';
+}
+
+export const useIsAppInFront = (): boolean =>
+  useObservable(useRuntime().device.appState) === 'active';
