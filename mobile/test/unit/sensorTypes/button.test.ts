@@ -1,0 +1,62 @@
+import { MINUTE, SECOND } from '@sensor-companion/core/time';
+import { describe, expect, it } from 'vitest';
+import { startHome } from '../../support/homeWithSensors';
+
+const NOON = '2027-01-04T12:00:00Z';
+
+async function press(home, button, ...patterns) {
+  for (const pattern of patterns) {
+    button.simulated.press(pattern);
+    await home.pass(3 * SECOND);
+  }
+}
+
+describe('a button', () => {
+  it.each(['familyButton', 'shellyButton', 'itag'])('on %s controls music', async model => {
+    const home = await startHome(NOON);
+    await press(
+      home,
+      await home.add(model, { type: 'button', preset: 'music' }),
+      'single',
+      'double',
+    );
+    expect(home.device.phone.pressedMediaKeys.get()).toEqual(['playPause', 'nextTrack']);
+  });
+
+  it('T5: logs five presses 10 min old and one 1 s old, and acts on one', async () => {
+    const home = await startHome(NOON);
+    const button = await home.add('familyButton', { preset: 'music' });
+    button.simulated.setInRange(false);
+    await press(home, button, ...Array(5).fill('single'));
+    await home.pass(10 * MINUTE);
+    button.simulated.press('double');
+    button.simulated.setInRange(true);
+    await home.pass(MINUTE);
+    expect(await button.readings('press')).toHaveLength(6);
+    expect(home.device.phone.pressedMediaKeys.get()).toEqual(['nextTrack']);
+  });
+
+  it('is logged but not acted on by a phone that is not its main one', async () => {
+    const home = await startHome(NOON);
+    const button = await home.add('shellyButton', { preset: 'music' });
+    await button.change({ mainDeviceId: home.owner.caller.deviceId });
+    await press(home, button, 'single', 'single');
+    expect(home.device.phone.pressedMediaKeys.get()).toEqual([]);
+    expect(await button.readings('press')).toHaveLength(2);
+  });
+
+  it('takes a photo with the app in front, and otherwise offers the camera', async () => {
+    const home = await startHome(NOON);
+    const button = await home.add('familyButton', { preset: 'camera' });
+    const { camera } = home.household().behaviours;
+    home.device.appState.set('background');
+    await press(home, button, 'single');
+    expect(camera.get()).toBeNull();
+    await home.device.phone.press(home.notices[0].id);
+    expect(camera.get()).toEqual({ shoot: false });
+
+    home.device.appState.set('active');
+    await press(home, button, 'single');
+    expect(camera.get()).toEqual({ shoot: true });
+  });
+});
