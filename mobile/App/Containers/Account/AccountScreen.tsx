@@ -11,6 +11,7 @@ import type { ScreenProps } from '../Root/routes';
 import { OfflineBanner } from '../Status/OfflineBanner';
 import { DepartureRow } from './DepartureRow';
 import { Devices } from './Devices';
+import { NotificationPreferences } from './NotificationPreferences';
 import { Passkeys } from './Passkeys';
 import { People } from './People';
 
@@ -39,6 +40,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           <Passkeys account={account} />
         </>
       )}
+      <NotificationPreferences />
       <Section title={t('account.thisAccount')}>
         <ListRow icon="server-outline" title={t('signIn.server.row')} detail={session.serverUrl} />
         <DepartureRow departure="signOut" />

@@ -7,7 +7,9 @@ import { LinkNotice } from '../LinkNotice/LinkNotice';
 import type { ScreenProps } from '../Root/routes';
 import { SensorGone } from '../Root/SensorGone';
 import { panelOf } from '../SensorPanels';
+import { AlertBanners } from './AlertBanners';
 import { DashboardHeadline } from './DashboardHeadline';
+import { QuickToggle } from './QuickToggle';
 
 export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>) {
   const { sensorId } = route.params;
@@ -21,10 +23,23 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
   return (
     <Page wide title={sensor.name} onBack={navigation.goBack}>
       <DashboardHeadline key={sensor.type} sensor={sensor} />
+      <AlertBanners sensor={sensor} />
       <LinkNotice sensor={sensor} />
       {DashboardChart && <DashboardChart sensor={sensor} />}
       {Controls && <Controls sensor={sensor} />}
       <Section>
+        <QuickToggle
+          sensor={sensor}
+          field="notifications"
+          icon="bell-outline"
+          title={t('alerts.notifications')}
+        />
+        <QuickToggle
+          sensor={sensor}
+          field="soundAlerts"
+          icon="volume-high"
+          title={t('settings.sound.title')}
+        />
         <ListRow
           icon="chart-line"
           title={t('dashboard.history')}

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountScreen } from '../Account/AccountScreen';
+import { AlertCheckScreen } from '../AlertCheck/AlertCheckScreen';
 import { DashboardScreen } from '../Dashboard/DashboardScreen';
 import { HistoryScreen } from '../History/HistoryScreen';
 import { HomeScreen } from '../Home/HomeScreen';
@@ -7,6 +8,7 @@ import { CameraScreen } from '../SensorPanels/button/CameraScreen';
 import { AlarmScreen } from '../SensorPanels/sleep/AlarmScreen';
 import { EditNightScreen } from '../SensorPanels/sleep/EditNightScreen';
 import { usePromptedScreens } from '../SensorPanels/usePromptedScreens';
+import { SensorSettingsScreen } from '../SensorSettings/SensorSettingsScreen';
 import { CodeScreen } from '../SignIn/CodeScreen';
 import { SignInScreen } from '../SignIn/SignInScreen';
 import type { Routes } from './routes';
@@ -31,6 +33,8 @@ export function SignedInStack() {
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="SensorSettings" component={SensorSettingsScreen} />
+      <Stack.Screen name="AlertCheck" component={AlertCheckScreen} />
       <Stack.Screen name="EditNight" component={EditNightScreen} />
       <Stack.Screen name="Camera" component={CameraScreen} />
       <Stack.Screen name="Alarm" component={AlarmScreen} options={{ gestureEnabled: false }} />

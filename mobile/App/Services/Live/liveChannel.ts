@@ -56,9 +56,9 @@ export function startLiveChannel(deps: Dependencies) {
     onReceive: received.subscribe,
   };
 
-  async function fetchMissed() {
+  async function fetchNotifications() {
     const query = { since: toIso(await bookmark.read()) };
-    const [reply] = await Promise.all([api.call(pollNotifications, { query }), sensors.refresh()]);
+    const reply = await api.call(pollNotifications, { query });
     if (!stopped) {
       reply.notifications.forEach(received.emit);
       bookmark.move(Date.parse(reply.at));
@@ -71,8 +71,8 @@ export function startLiveChannel(deps: Dependencies) {
     const startedAt = clock.now();
     stopPolling?.();
     caughtUp = false;
-    const fetched = await fetchMissed().then(
-      () => true,
+    const fetched = await Promise.all([fetchNotifications(), sensors.refresh()]).then(
+      () => api.reachable.get(),
       () => false,
     );
     if (thisRound === round && !stopped) {

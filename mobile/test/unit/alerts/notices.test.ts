@@ -102,7 +102,7 @@ test('a reminder is left with the OS, and shows once whether or not the app runs
   const first = await addPhone();
   await expect.poll(() => first.os.scheduled.get().length).toBeGreaterThan(1);
   await clock.advance(2 * HOUR);
-  expect(first.told()).toHaveLength(1);
+  await expect.poll(first.told).toHaveLength(1);
 
   first.runtime.stop();
   await clock.advance(2 * HOUR);
