@@ -105,6 +105,8 @@ export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Ap
 
   async function accessTokenOf(session: Session | null, refused?: string): Promise<string> {
     const tokens = await sessionKeeper.tokens().catch(() => {
+      // Without the keychain the server is as good as unreachable, until a later try reads it.
+      reachable.set(false);
       throw new ApiError('unreachable');
     });
     assertCurrent(session);
