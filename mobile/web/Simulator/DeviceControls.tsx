@@ -21,6 +21,7 @@ export interface DeviceProps {
   state: DeviceState;
 }
 
+const WARMING = 2;
 const patterns: PressPattern[] = ['single', 'double', 'long'];
 const phases: (SleepPhase | null)[] = [null, 'awake', 'light', 'deep'];
 
@@ -105,6 +106,14 @@ interface Action {
 export function actionsOf({ device, state }: DeviceProps): Action[] {
   const press: Action = { label: t('press'), run: () => device.press() };
   const actions: Partial<Record<Handle, Action>> = {
+    temperature: {
+      label: t('warm', { degrees: WARMING }),
+      run: () => device.setTemperature((device.temperature() ?? 0) + WARMING),
+    },
+    carry: {
+      label: t(state.inRange ? 'walkAway' : 'comeBack'),
+      run: () => device.setInRange(!state.inRange),
+    },
     press,
     pressPatterns: press,
     move: { label: t('move'), run: device.move },

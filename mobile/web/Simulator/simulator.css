@@ -113,11 +113,11 @@
     }
     > select,
     > input {
-      flex: 0 1 200px;
+      flex: 0 0 58%;
       min-width: 0;
     }
     > input[type='range'] {
-      flex-basis: 150px;
+      flex-basis: calc(58% - 50px);
     }
   }
   .value {
@@ -190,7 +190,9 @@
   }
   .quick {
     flex: none;
+    width: 98px;
     margin-right: 10px;
+    padding: 0;
     border-color: transparent;
     background: var(--accentWash);
   }

@@ -12,7 +12,7 @@ import { blank, environmentThermometer, healthThermometer, iTag } from './Firmwa
 import type { DeviceState, Firmware, Hardware } from './Hardware';
 
 /** What a person can do to a device that makes sense for its model. */
-export type Handle = 'temperature' | 'press' | 'pressPatterns' | 'move' | 'lid' | 'sleep' | 'raw';
+export type Handle = 'temperature' | 'press' | 'pressPatterns' | 'move' | 'lid' | 'sleep' | 'carry' | 'raw';
 
 export interface Model {
   firmware(hardware: Hardware): Firmware;
@@ -42,7 +42,7 @@ const catalogue = {
   familySleep: familyModel('sleep', '3C:52', 'sleep', 'press'),
   familyButton: familyModel('button', '4D:43', 'pressPatterns'),
   familyMedication: familyModel('medication', '5E:34', 'lid', 'press'),
-  familyFinder: familyModel('finder', '6F:25', 'press'),
+  familyFinder: familyModel('finder', '6F:25', 'carry', 'press'),
   familyUnknown: familyModel('leak', '70:16', 'press'),
   // The first one starts out with exactly the bytes of the format's published example.
   ruuvi: {
@@ -92,7 +92,7 @@ const catalogue = {
     mac: '00:0B:57:77:A3:19',
     temperature: 20,
   },
-  itag: { firmware: iTag, handles: ['pressPatterns'], mac: 'FF:FF:C0:12:09:AE' },
+  itag: { firmware: iTag, handles: ['carry', 'pressPatterns'], mac: 'FF:FF:C0:12:09:AE' },
   raw: { firmware: blank, handles: ['raw'], mac: 'E2:00:00:00:00:01' },
 } satisfies Record<string, Model>;
 
