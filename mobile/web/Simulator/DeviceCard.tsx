@@ -51,7 +51,8 @@ export function DeviceCard({
   const name = state.label ?? t(`models.${device.model}`);
   const suffix = state.mac.slice(-5).replace(':', '');
   const icon = useMemo(
-    () => sensorTypeOf(device.model === 'raw' || state.raw ? 'unknown' : asSensor(device).type).icon,
+    () =>
+      sensorTypeOf(device.model === 'raw' || state.raw ? 'unknown' : asSensor(device).type).icon,
     [device, state.raw],
   );
 

@@ -34,8 +34,7 @@ export function createReceivers(known: () => readonly KnownSensor[]) {
   return function hear(sighting: Sighting, at: number): Hearing | undefined {
     const { localId, connectable } = sighting;
     const last = lastHeard.get(localId);
-    // A scan response may come apart from its advertisement, and say nothing of the protocol.
-    const driver = driverFor(sighting) ?? last?.driver;
+    const driver = driverFor(sighting, last?.driver);
     if (!driver) {
       return undefined;
     }

@@ -34,10 +34,11 @@ export function createBackfill({ clock, memory, broadcasts, take, onChange }: Pa
   async function download(session: Session, signal: AbortSignal) {
     await session.catchUp?.({
       after: memory.get().logCursor ?? null,
+      ahead: memory.get().logAhead,
       onPage(page) {
         if (!signal.aborted) {
           page.samples.forEach(take);
-          memory.update({ logCursor: page.cursor });
+          memory.update({ logCursor: page.cursor, logAhead: page.ahead });
           show(page.progress);
         }
       },

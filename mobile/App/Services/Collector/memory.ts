@@ -12,6 +12,8 @@ const Note = v.partial(
     localId: v.string(),
     /** The sensor's log has been read up to this time. */
     logCursor: v.number(),
+    /** What a broken download delivered beyond that. */
+    logAhead: v.array(v.object({ from: v.number(), to: v.number() })),
     /** The settings that the sensor last took. */
     intervalSec: v.number(),
     sound: v.boolean(),

@@ -12,7 +12,8 @@ import { blank, environmentThermometer, healthThermometer, iTag } from './Firmwa
 import type { DeviceState, Firmware, Hardware } from './Hardware';
 
 /** What a person can do to a device that makes sense for its model. */
-export type Handle = 'temperature' | 'press' | 'pressPatterns' | 'move' | 'lid' | 'sleep' | 'carry' | 'raw';
+export type Handle =
+  'temperature' | 'press' | 'pressPatterns' | 'move' | 'lid' | 'sleep' | 'carry' | 'raw';
 
 export interface Model {
   firmware(hardware: Hardware): Firmware;

@@ -1,9 +1,15 @@
-import { BTHOME_SERVICE, FAMILY_SERVICE } from '@sensor-companion/core/protocols';
+import {
+  BTHOME_SERVICE,
+  FAMILY_SERVICE,
+  parseAdvertisement,
+  parseHex,
+} from '@sensor-companion/core/protocols';
 import { SECOND } from '@sensor-companion/core/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createManualClock } from '../../../../core/test/support/manualClock';
 import { driverFor, drivers } from '../../../App/Services/Bluetooth/Drivers';
+import { createReceivers } from '../../../App/Services/Bluetooth/receivers';
 import { createWorld } from '../../../App/Services/Simulator';
 
 const startingWith = (...leads) =>
@@ -61,4 +67,18 @@ test('in a crowd of 250, exactly the 50 sensors are recognised', async () => {
   });
   await clock.advance(3 * SECOND);
   expect([heard.size, recognised.size]).toEqual([250, 50]);
+});
+
+test('a BTHome thermometer stays one when its scan response lists a standard service', () => {
+  const hear = createReceivers(() => []);
+  const driverOf = raw =>
+    hear(
+      { localId: 'one', mac: null, rssi: -60, advertisement: parseAdvertisement(parseHex(raw)) },
+      0,
+    ).driver.id;
+  expect(['03031a18', '0716d2fc40025c08', '03031a18'].map(driverOf)).toEqual([
+    'thermometer',
+    'bthome',
+    'bthome',
+  ]);
 });

@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@sensor-companion/core/time';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createRadioBench } from '../../support/radioBench';
 
@@ -15,15 +16,15 @@ test.each([
     const bench = createRadioBench({ model, fault });
     const { pairing } = (await bench.pair()).device;
     const samples = [];
-    let after = null;
+    let resumeFrom = { after: null };
     async function download() {
       const { session, connection } = await bench.hold(pairing);
       const onPage = page => {
         samples.push(...page.samples);
-        after = page.cursor;
+        resumeFrom = { after: page.cursor, ahead: page.ahead };
       };
       try {
-        await bench.finish(session.catchUp({ after, onPage }));
+        await bench.finish(session.catchUp({ ...resumeFrom, onPage }));
       } finally {
         session.stop();
         await connection.close();
@@ -37,7 +38,7 @@ test.each([
     await download();
 
     expect(samples).toHaveLength(count);
-    expect(stepsBetween(samples)).toEqual(new Set([step]));
+    expect(stepsBetween(samples.sort((one, other) => one.at - other.at))).toEqual(new Set([step]));
     expect(bench.clock.pendingTimers()).toBe(0);
   },
 );
@@ -49,4 +50,28 @@ test('a sensor that stops answering ends the download with a time-out', async ()
   await expect(bench.finish(session.catchUp({ after: null, onPage() {} }))).rejects.toMatchObject({
     reason: 'timeout',
   });
+});
+
+test("P7: wherever a RuuviTag's wrapped log breaks, and however often, each record arrives once", async () => {
+  const breaks = fc.array(fc.integer({ min: 1, max: 2900 }), { minLength: 1, maxLength: 4 });
+  const property = fc.asyncProperty(breaks, async framesUntilBreak => {
+    const bench = createRadioBench({ model: 'ruuvi' });
+    const samples = [];
+    let resumeFrom = { after: null };
+    const onPage = page => {
+      samples.push(...page.samples);
+      resumeFrom = { after: page.cursor, ahead: page.ahead };
+    };
+    for (let left of [...framesUntilBreak, Infinity]) {
+      const { session, connection } = await bench.hold({ connectable: true });
+      const peer = bench.device.radio.peer.get();
+      const { notify } = peer;
+      peer.notify = (...frame) => (left-- > 0 ? notify(...frame) : peer.drop());
+      await bench.finish(session.catchUp({ ...resumeFrom, onPage })).catch(() => {});
+      await connection.close();
+    }
+    samples.sort((one, other) => one.at - other.at);
+    expect([samples.length, stepsBetween(samples)]).toEqual([2880, new Set([5 * MINUTE])]);
+  });
+  await fc.assert(property, { seed: 20270106, numRuns: 20 });
 });

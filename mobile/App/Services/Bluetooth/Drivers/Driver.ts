@@ -1,5 +1,5 @@
 import type { JsonObject, PressPattern, Signal } from '@sensor-companion/core/model';
-import type { Clock } from '@sensor-companion/core/time';
+import type { Clock, TimeRange } from '@sensor-companion/core/time';
 import type { Connection, Sighting } from '../SensorLink';
 
 /**
@@ -95,10 +95,11 @@ export interface SessionOptions {
 }
 
 export interface LogPage {
-  /** Oldest first. */
   samples: SignalSample[];
   /** Keep it once the samples are queued, and pass it as `after` to resume. */
   cursor: number;
+  /** What has arrived beyond the cursor, from a log that is not in time order. Pass it back too. */
+  ahead?: TimeRange[];
   /** From 0 to 1. */
   progress: number;
 }
@@ -106,6 +107,7 @@ export interface LogPage {
 export interface CatchUpOptions {
   /** A time: only later records are fetched. Null fetches the whole log. */
   after: number | null;
+  ahead?: TimeRange[];
   onPage(page: LogPage): void;
 }
 

@@ -18,8 +18,12 @@ export const drivers: Driver[] = [
   keyTagDriver,
 ];
 
-export const driverFor = (sighting: Sighting): Driver | undefined =>
-  drivers.find(driver => driver.recognises(sighting));
+/**
+ * A scan response may come apart from its advertisement and show no protocol, or a lesser one, so
+ * a device stays with the driver that `had` it unless an earlier one recognises it.
+ */
+export const driverFor = (sighting: Sighting, had?: Driver): Driver | undefined =>
+  drivers.find(driver => driver === had || driver.recognises(sighting));
 
 export const driverById = (protocol: string | null): Driver | undefined =>
   drivers.find(driver => driver.id === protocol);

@@ -16,6 +16,7 @@ const ADVERTISE_MS = 1285;
 const MEASURE_MS = 2 * ADVERTISE_MS;
 const LOG_EVERY_MS = 5 * MINUTE;
 const LOG_HOLDS_MS = 10 * DAY;
+const RECORDS_IN_MEMORY = 100;
 const SUBSCRIBE_WITHIN_MS = 12 * SECOND;
 
 // What the app has no use for keeps the values of the format's published example.
@@ -42,6 +43,18 @@ function heartbeat(hardware: Hardware) {
   );
 }
 
+/** In the order that they are read: once flash has wrapped, a newer part precedes the oldest. */
+function storedTimes(logFrom: number, now: number): number[] {
+  const overwritten = Math.max(0, Math.ceil((now - LOG_HOLDS_MS - logFrom) / LOG_EVERY_MS));
+  const times = [];
+  for (let at = logFrom + overwritten * LOG_EVERY_MS; at < now; at += LOG_EVERY_MS) {
+    times.push(at);
+  }
+  const oldest = overwritten > 0 ? times.splice(0, times.length / 3) : [];
+  const stillInMemory = times.splice(-RECORDS_IN_MEMORY);
+  return [...times, ...oldest, ...stillInMemory];
+}
+
 function answerLogRequest(hardware: Hardware, peer: Peer, request: Uint8Array) {
   const [endpoint = 0, , operation] = request;
   const [toldNow, start] = [uintBE(request, 3, 4), uintBE(request, 7, 4)];
@@ -49,19 +62,14 @@ function answerLogRequest(hardware: Hardware, peer: Peer, request: Uint8Array) {
     return;
   }
   const now = hardware.clock.now();
-  const { logFrom } = hardware.get();
   const frame = (op: number, seconds: number, value: number) =>
     bytes(endpoint, 0x30, op, bytesBE(seconds, 4), bytesBE(value, 4));
-  let frames = [];
-  const overwritten = Math.max(0, Math.ceil((now - LOG_HOLDS_MS - logFrom) / LOG_EVERY_MS));
-  for (let at = logFrom + overwritten * LOG_EVERY_MS; at < now; at += LOG_EVERY_MS) {
+  let frames = storedTimes(hardware.get().logFrom, now).flatMap(at => {
     // It knows only how old a record is, so the same one can be dated a second differently.
     const seconds = toldNow - Math.floor((now - at) / SECOND);
     const celsius = hardware.temperatureAt(at);
-    if (seconds >= start && celsius !== null) {
-      frames.push(frame(0x10, seconds, celsius * 100));
-    }
-  }
+    return seconds >= start && celsius !== null ? [frame(0x10, seconds, celsius * 100)] : [];
+  });
   const timesOut = hardware.strikes('logTimesOut');
   frames = [
     ...frames.slice(0, timesOut ? frames.length >> 1 : undefined),

@@ -8,27 +8,25 @@ import { LinkError, type Connection } from '../../SensorLink';
 import type { CatchUpOptions } from '../Driver';
 import { measured } from '../Shared/device';
 import type { LogDownloader } from '../Shared/logDownload';
+import { createLogProgress, RUUVI_LOG_EVERY_MS } from './logProgress';
 
-const LOG_INTERVAL_SEC = 300;
+/** Cut to the minute, so that the same record read by two phones nearly always makes one row. */
+const samplesOf = (at: number, temperature?: number) =>
+  measured('temperature', temperature, at - (at % MINUTE)).map(sample => ({
+    ...sample,
+    intervalSec: RUUVI_LOG_EVERY_MS / SECOND,
+  }));
 
-/**
- * The tag dates its records from the time that we send, so each download shifts them by a second
- * or so. Hence a download resumes a minute past the cursor, and times are cut to the minute.
- */
 export async function downloadRuuviLog(
   { connection, clock, log }: { connection: Connection; clock: Clock; log: LogDownloader },
   options: CatchUpOptions,
 ): Promise<void> {
-  const until = clock.now();
-  let from = options.after === null ? 0 : options.after + MINUTE;
-  let requestedFrom = from;
-  let firstAt: number | undefined;
+  const progress = createLogProgress(options, clock.now());
+  let from = progress.beginRequest();
+  let gainedRecords = false;
+  // The tag does not answer a request that starts now or later.
   const isUpToDate = () => from > clock.now() - SECOND;
-
-  function request() {
-    requestedFrom = from;
-    return connection.write(ruuviUart.toTag, encodeRuuviLogRequest(clock.now(), from));
-  }
+  const request = () => connection.write(ruuviUart.toTag, encodeRuuviLogRequest(clock.now(), from));
 
   if (isUpToDate()) {
     return;
@@ -38,24 +36,23 @@ export async function downloadRuuviLog(
     onFrame(bytes, sink) {
       const frame = decodeRuuviLogFrame(bytes);
       if (frame?.frame === 'record') {
-        const { at } = frame;
-        firstAt ??= at;
-        from = Math.max(from, at + MINUTE);
+        const isNew = progress.note(frame.at);
+        gainedRecords ||= isNew;
         sink.add({
-          samples: measured('temperature', frame.temperature, at - (at % MINUTE)).map(sample => ({
-            ...sample,
-            intervalSec: LOG_INTERVAL_SEC,
-          })),
-          cursor: from - MINUTE,
-          progress: Math.max(0, Math.min(1, (at - firstAt) / Math.max(1, until - firstAt))),
+          samples: isNew ? samplesOf(frame.at, frame.temperature) : [],
+          ...progress.page(),
         });
-      } else if (frame?.frame === 'end' || (frame && isUpToDate())) {
-        sink.finish();
-      } else if (frame && from > requestedFrom) {
-        // The tag breaks off any download after five minutes.
-        request().catch(sink.fail);
       } else if (frame) {
-        sink.fail(new LinkError('failed'));
+        // An error is the tag breaking off after five minutes, and the rest can be asked for.
+        from = progress.beginRequest();
+        if (frame.frame === 'end' || isUpToDate()) {
+          sink.finish(progress.newest());
+        } else if (gainedRecords) {
+          gainedRecords = false;
+          request().catch(sink.fail);
+        } else {
+          sink.fail(new LinkError('failed'));
+        }
       }
     },
   });

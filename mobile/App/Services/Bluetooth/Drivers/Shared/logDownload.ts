@@ -8,7 +8,8 @@ const SILENCE_MS = 15 * SECOND;
 export interface LogSink {
   /** One record, which may hold no sample. */
   add(record: LogPage): void;
-  finish(): void;
+  /** `cursor` is for a log whose last record need not be its newest. */
+  finish(cursor?: number): void;
   fail(error: LinkError): void;
 }
 
@@ -29,22 +30,22 @@ export function createLogDownloader(connection: Connection, clock: Clock) {
       let records: LogPage[] = [];
       let ended = false;
 
-      function flush(progress?: number) {
+      function flush(closing?: Partial<LogPage>) {
         const last = records.at(-1);
         const samples = records.flatMap(record => record.samples);
         records = [];
         if (last) {
-          onPage({ samples, cursor: last.cursor, progress: progress ?? last.progress });
+          onPage({ ...last, samples, ...closing });
         }
       }
 
-      function end(error?: LinkError) {
+      function end(error?: LinkError, cursor?: number) {
         if (!ended) {
           ended = true;
           running = null;
           stopWaiting();
           stopWatching();
-          flush(error ? undefined : 1);
+          flush(error ? {} : { progress: 1, ahead: undefined, ...(cursor && { cursor }) });
           return error ? reject(error) : resolve();
         }
       }
@@ -58,7 +59,7 @@ export function createLogDownloader(connection: Connection, clock: Clock) {
           stopWaiting();
           stopWaiting = wait();
         },
-        finish: () => end(),
+        finish: cursor => end(undefined, cursor),
         fail: end,
       };
       const wait = () => clock.after(SILENCE_MS, () => end(new LinkError('timeout')));
