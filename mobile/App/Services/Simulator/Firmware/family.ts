@@ -28,6 +28,7 @@ import {
 } from './parts';
 
 const OPEN_MS = 5 * MINUTE;
+const LOCKED_OUT_MS = MINUTE;
 const TOUCHED_MS = 2 * SECOND;
 const UNASSIGNED_TYPE_CODE = 0x40;
 
@@ -124,6 +125,7 @@ export const familySensor =
       serve(peer) {
         presentedKey = null;
         log.writeDue();
+        peer.clock.after(LOCKED_OUT_MS, () => allowed() || peer.drop());
         const signalBits = 1 | (signal ? 1 << familySignals.indexOf(signal) : 0);
         return [
           text(gatt.model, model),
