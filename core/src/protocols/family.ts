@@ -10,7 +10,7 @@ import type { Characteristic } from './wire';
 const familyUuid = (id: number) => `7b3e000${id}-5c1d-4a8e-9f42-6d0c8a5e21b7`;
 export const FAMILY_SERVICE = familyUuid(1);
 export const FAMILY_VERSION = 1;
-export const FAMILY_KEY_BYTES = 16;
+const FAMILY_KEY_BYTES = 16;
 
 const inService = (uuid: string): Characteristic => ({ service: FAMILY_SERVICE, uuid });
 export const family = {
@@ -46,7 +46,7 @@ export const familyTypes: { type: string; signal: Signal; model: string }[] = [
   { type: 'finder', signal: 'presence', model: 'Family Finder' },
 ];
 
-export interface FamilyBeacon {
+interface FamilyBeacon {
   type: string;
   serial: string;
   battery: number | null;
@@ -106,7 +106,7 @@ export function decodeFamilyRecord(data: Uint8Array): FamilyRecord | null {
 
 export const familyLogOp = { begin: 1, record: 2, end: 3 } as const;
 
-export type FamilyLogFrame =
+type FamilyLogFrame =
   | { frame: 'begin'; count: number; firstSeq: number }
   | { frame: 'record'; record: FamilyRecord }
   | { frame: 'end' };

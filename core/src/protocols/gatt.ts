@@ -30,7 +30,7 @@ export const itag = {
 export const alertLevel = { off: 0, mild: 1, high: 2 } as const;
 
 /** By name, since serial modules use the same service. */
-export const isItagName = (name: string | null): boolean => name?.trim().toLowerCase() === 'itag';
+const isItagName = (name: string | null): boolean => name?.trim().toLowerCase() === 'itag';
 
 export const advertisesThermometer = ({ serviceUuids }: Advertisement): boolean =>
   serviceUuids.includes(gatt.temperature.service) ||

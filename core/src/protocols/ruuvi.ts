@@ -99,7 +99,7 @@ export function ruuviBatteryPct({ voltage, temperature }: RuuviMeasurement): num
   return Math.round(Math.min(100, Math.max(0, 15 + aboveDue * (aboveDue > 0 ? 170 : 30))));
 }
 
-export type RuuviLogFrame =
+type RuuviLogFrame =
   | { frame: 'record'; at: number; temperature?: number; humidity?: number; pressurePa?: number }
   | { frame: 'end' | 'error' };
 

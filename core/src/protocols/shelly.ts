@@ -2,7 +2,7 @@ import { formatMac, reversed, uintLE } from './bytes';
 
 export const SHELLY_COMPANY = 0x0ba9;
 
-export interface ShellyData {
+interface ShellyData {
   flags?: number;
   mac?: string;
   modelId?: number;

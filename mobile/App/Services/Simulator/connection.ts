@@ -10,7 +10,7 @@ const BONDING_MS = 400;
 /** All that fits at the smallest MTU. */
 const PAYLOAD_BYTES = 20;
 
-export interface BondStore {
+interface BondStore {
   phoneId: string;
   has(): boolean;
   add(): void;

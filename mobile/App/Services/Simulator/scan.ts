@@ -11,7 +11,7 @@ export interface Air {
   devices: Observable<SimulatedDevice[]>;
 }
 
-export type Addressing = (device: SimulatedDevice) => Pick<Sighting, 'localId' | 'mac'>;
+type Addressing = (device: SimulatedDevice) => Pick<Sighting, 'localId' | 'mac'>;
 
 /** Devices advertise only for a listener, so that an idle world has no timers. */
 export function listen(

@@ -21,7 +21,7 @@ export interface SignalSample {
 export type Ability = 'log' | 'interval' | 'sound' | 'ring';
 
 /** How a sensor reaches a phone whose screen is off. */
-export type BackgroundReach = 'connection' | 'scan' | 'none';
+type BackgroundReach = 'connection' | 'scan' | 'none';
 
 export interface Traits {
   /**
@@ -80,7 +80,7 @@ export interface KnownSensor {
 
 export type PairingStep = 'bonding' | 'reading';
 
-export interface PairingOptions {
+interface PairingOptions {
   device: Device;
   clock: Clock;
   /** False when a phone only wants to learn which sensor this is. */

@@ -4,7 +4,7 @@ import type { Device, Receiver, SignalSample } from '../Driver';
 
 export type Identity = Pick<Device, 'hardwareId' | 'identified' | 'suffix'>;
 
-export const suffixOf = (id: string): string => id.replaceAll(':', '').slice(-4).toUpperCase();
+const suffixOf = (id: string): string => id.replaceAll(':', '').slice(-4).toUpperCase();
 
 export const identityFrom = (hardwareId: string): Identity => ({
   hardwareId,

@@ -5,7 +5,7 @@ import type { CatchUpOptions, LogPage } from '../Driver';
 const PAGE_RECORDS = 200;
 const SILENCE_MS = 15 * SECOND;
 
-export interface LogSink {
+interface LogSink {
   /** One record, which may hold no sample. */
   add(record: LogPage): void;
   /** `cursor` is for a log whose last record need not be its newest. */
