@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AccountScreen } from '../Account/AccountScreen';
 import { AlertCheckScreen } from '../AlertCheck/AlertCheckScreen';
+import { AddSensorScreen } from '../AddSensor/AddSensorScreen';
 import { DashboardScreen } from '../Dashboard/DashboardScreen';
 import { HistoryScreen } from '../History/HistoryScreen';
 import { HomeScreen } from '../Home/HomeScreen';
@@ -31,6 +32,7 @@ export function SignedInStack() {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="AddSensor" component={AddSensorScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="SensorSettings" component={SensorSettingsScreen} />

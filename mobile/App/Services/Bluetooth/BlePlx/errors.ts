@@ -6,8 +6,9 @@ const IOS_PEER_REMOVED_PAIRING = 14;
 const IOS_ENCRYPTION_TIMED_OUT = 15;
 const IOS_CONNECTION_TIMED_OUT = 6;
 
-/** Authentication failure, key missing and MIC failure, as reasons for a disconnection. */
-const HCI_KEY_PROBLEMS = [0x05, 0x06, 0x3d];
+// Reasons for a disconnection. "Key missing" and "MIC failure" can only follow from an old key.
+const HCI_AUTHENTICATION_FAILURE = 0x05;
+const HCI_OLD_KEY = [0x06, 0x3d];
 
 const SECURITY_REFUSALS: number[] = [
   BleATTErrorCode.InsufficientAuthentication,
@@ -34,9 +35,9 @@ function reasonOf(error: BleError, wasBonded: boolean): LinkFailure {
   const iosCode: number | null = error.iosErrorCode;
   // Android puts a disconnection's HCI reason where an ATT error would be.
   const status: number = error.attErrorCode ?? error.androidErrorCode ?? 0;
-  const refusals =
-    error.errorCode === BleErrorCode.DeviceDisconnected ? HCI_KEY_PROBLEMS : SECURITY_REFUSALS;
-  if (iosCode === IOS_PEER_REMOVED_PAIRING) {
+  const isDisconnection = error.errorCode === BleErrorCode.DeviceDisconnected;
+  const refusals = isDisconnection ? [HCI_AUTHENTICATION_FAILURE] : SECURITY_REFUSALS;
+  if (iosCode === IOS_PEER_REMOVED_PAIRING || (isDisconnection && HCI_OLD_KEY.includes(status))) {
     return 'staleBond';
   }
   if (iosCode === IOS_ENCRYPTION_TIMED_OUT || refusals.includes(status)) {

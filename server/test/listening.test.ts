@@ -1,0 +1,91 @@
+import { addSensor, listSensors, removeSensor, reportListening } from '@sensor-companion/core/api';
+import { HOUR, MINUTE, toIso } from '@sensor-companion/core/time';
+import { expect, test, vi } from 'vitest';
+import { serverForTest } from './support';
+
+async function setUp() {
+  const server = await serverForTest();
+  const [main, other] = [await server.signIn(), await server.signIn()];
+  const body = { hardwareId: 'a', type: 'temperature', name: 'Fridge' };
+  const { id } = await main.call(addSensor, { body });
+  const report = (phone, standing, fields = {}) => {
+    const sensors = standing ? [{ id, standing, heardAt: null, eventOnly: false, ...fields }] : [];
+    return phone.call(reportListening, { body: { validForSec: 100, sensors } });
+  };
+  const sensor = async () => (await main.call(listSensors)).sensors[0];
+  return { server, clock: server.clock, main, other, id, report, sensor };
+}
+
+test('a sensor is connected if any phone has it, out of range if all have lost it', async () => {
+  const { main, other, report, sensor } = await setUp();
+  const states = [];
+  for (const [phone, standing] of [
+    [main, 'lost'],
+    [other, 'hears'],
+    [other, 'waits'],
+    [other, 'lost'],
+    [other, null],
+    [main, null],
+  ]) {
+    await report(phone, standing);
+    states.push((await sensor()).state);
+  }
+  expect(states).toEqual([
+    'outOfRange',
+    'connected',
+    'connected',
+    'outOfRange',
+    'outOfRange',
+    'disconnected',
+  ]);
+});
+
+test('a phone that stops reporting is no longer listening, and a later report starts anew', async () => {
+  const { clock, main, report, sensor } = await setUp();
+  const began = toIso(clock.now());
+  await report(main, 'holds');
+  await clock.advance(MINUTE);
+  await report(main, 'holds');
+  expect((await sensor()).listenedSince).toBe(began);
+
+  await vi.waitFor(async () => {
+    await clock.advance(MINUTE);
+    expect(await sensor()).toMatchObject({ state: 'disconnected', listenedSince: null });
+  }, 20_000);
+  await report(main, 'lost');
+  expect((await sensor()).listenedSince).toBe(toIso(clock.now()));
+});
+
+test('hearing a sensor moves its last-seen time, never backwards or into the future', async () => {
+  const { clock, main, report, sensor } = await setUp();
+  await clock.advance(HOUR);
+  await report(main, 'holds', { heardAt: toIso(clock.now() + HOUR), eventOnly: true });
+  await report(main, 'holds', { heardAt: toIso(clock.now() - HOUR), eventOnly: true });
+  expect(await sensor()).toMatchObject({ lastSeenAt: toIso(clock.now()), eventOnly: true });
+});
+
+test('a report that changes nothing is not announced to the household', async () => {
+  const { main, report, sensor } = await setUp();
+  await report(main, 'holds');
+  const { revision } = await sensor();
+  await report(main, 'holds');
+  expect((await sensor()).revision).toBe(revision);
+});
+
+test('only the main phone can make another let go', async () => {
+  const { main, other, id, report } = await setUp();
+  await report(other, 'holds');
+  expect(await report(main, 'claims')).toEqual({ heldElsewhere: [id], wantedByMain: [] });
+  expect(await report(other, 'claims')).toEqual({ heldElsewhere: [], wantedByMain: [id] });
+  expect(await report(main, 'holds')).toEqual({ heldElsewhere: [], wantedByMain: [] });
+});
+
+test("another household's sensor, or a removed one, is passed over", async () => {
+  const { server, main, id, report, sensor } = await setUp();
+  await report(main, 'holds');
+  const stranger = await server.signIn('stranger@example.org');
+  expect(await report(stranger, 'lost')).toEqual({ heldElsewhere: [], wantedByMain: [] });
+  expect((await sensor()).state).toBe('connected');
+  await main.call(removeSensor, { params: { id } });
+  expect(await report(main, 'holds')).toEqual({ heldElsewhere: [], wantedByMain: [] });
+});
