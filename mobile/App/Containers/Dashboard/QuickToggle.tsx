@@ -1,29 +1,21 @@
 import type { Sensor } from '@sensor-companion/core/model';
-import { useDropMessage } from '../../Components/DropMessage';
 import type { ListRowProps } from '../../Components/ListRow';
 import { ToggleRow } from '../../Components/Toggle';
-import { useReadOnly } from '../../Stores/Connection';
-import { useChangeSettings } from '../../Stores/Settings';
+import { useSaveAtOnce } from '../SettingsFields/useSaveAtOnce';
 
 interface Props extends Pick<ListRowProps, 'title' | 'icon'> {
   sensor: Sensor;
   field: 'notifications' | 'soundAlerts';
 }
 
-/** Moves at once and saves by itself. If the save fails, it moves back and says why. */
 export function QuickToggle({ sensor, field, ...row }: Props) {
-  const drop = useDropMessage();
-  const { mutateAsync, isPending, variables } = useChangeSettings(sensor.id);
-  const save = (value: boolean) =>
-    mutateAsync({ [field]: value }).catch(({ message }: Error) =>
-      drop({ text: message, failed: true }),
-    );
+  const { save, underWay, readOnly } = useSaveAtOnce(sensor.id);
   return (
     <ToggleRow
       {...row}
-      value={(isPending ? variables[field] : undefined) ?? sensor[field]}
-      disabled={useReadOnly()}
-      onChange={save}
+      value={underWay?.[field] ?? sensor[field]}
+      disabled={readOnly}
+      onChange={value => save({ [field]: value })}
     />
   );
 }

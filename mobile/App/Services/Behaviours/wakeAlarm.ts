@@ -9,7 +9,7 @@ const SCHEDULED_AHEAD = 14 * DAY;
 /** An app that wakes later than this leaves the sound to the OS, which has rung already. */
 const ON_TIME = MINUTE;
 
-function isSleepingLightly({ latest, reportIntervalSec: intervalSec }: Sensor, now: number) {
+function isSleepingLightly({ latest }: Sensor, intervalSec: number, now: number) {
   return (
     latest.sleepPhase?.value === sleepPhaseValue.light &&
     now - Date.parse(latest.sleepPhase.at) <= stateHoldsFor({ intervalSec })
@@ -22,6 +22,8 @@ export const wakeAlarm: Behaviour = (sensor, { device, deviceId, clock, phoneClo
   const group = `wake:${sensorId}`;
   let handedToOs: string | undefined;
   let awaited: TimeRange | undefined;
+  /** A sensor may keep a pace of its own, which its readings tell. */
+  let intervalSec = sensor().reportIntervalSec;
   let stopTimer: Stop | undefined;
 
   const lastAlarm = () => bell.lastAlarms.get()?.[sensorId];
@@ -60,7 +62,8 @@ export const wakeAlarm: Behaviour = (sensor, { device, deviceId, clock, phoneClo
       bell.noteRung({ sensorId, latestAt: next.to });
     } else if (
       next &&
-      (now >= next.to || (now >= next.from && isSleepingLightly(sensor(), clock.now())))
+      (now >= next.to ||
+        (now >= next.from && isSleepingLightly(sensor(), intervalSec, clock.now())))
     ) {
       bell.ring({ sensorId, latestAt: next.to }, sensor().name);
     } else {
@@ -73,6 +76,11 @@ export const wakeAlarm: Behaviour = (sensor, { device, deviceId, clock, phoneClo
   const stops = [device.locale.subscribe(update), bell.lastAlarms.subscribe(update)];
   return {
     update,
+    onReading(reading) {
+      if (reading.kind === 'sleepPhase') {
+        intervalSec = reading.intervalSec ?? intervalSec;
+      }
+    },
     onRemoved() {
       const last = lastAlarm();
       handToOs([]);

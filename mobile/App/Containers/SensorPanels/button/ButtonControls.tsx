@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../Components/ActionButton';
 import { useCameraRequest } from '../../../Stores/Behaviours';
 import { OtherPhoneBanner } from '../shared/Banners';
-import { useSaveAtOnce } from '../shared/useSaveAtOnce';
+import { useSaveAtOnce } from '../../SettingsFields/useSaveAtOnce';
 import { PressMappings } from './PressMappings';
 
 export function ButtonControls({ sensor }: { sensor: Sensor }) {

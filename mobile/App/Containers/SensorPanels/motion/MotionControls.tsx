@@ -6,7 +6,7 @@ import { ToggleRow } from '../../../Components/Toggle';
 import { useAccount } from '../../../Stores/Account';
 import { useRecords } from '../../../Stores/Records';
 import { useHousehold } from '../../../Stores/RuntimeProvider';
-import { useSaveAtOnce } from '../shared/useSaveAtOnce';
+import { useSaveAtOnce } from '../../SettingsFields/useSaveAtOnce';
 import { whenText } from '../shared/wording';
 import { useWording } from '../useWording';
 

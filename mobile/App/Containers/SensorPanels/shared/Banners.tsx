@@ -4,7 +4,7 @@ import { Banner } from '../../../Components/Banner';
 import type { PermissionName } from '../../../Services/Device/Permissions';
 import { useMainPhone } from '../../../Stores/Behaviours';
 import { usePermission } from '../../../Stores/Permissions';
-import { useSaveAtOnce } from './useSaveAtOnce';
+import { useSaveAtOnce } from '../../SettingsFields/useSaveAtOnce';
 
 /** Shown where another phone does the sensor's job, with the way to take it over. */
 export function OtherPhoneBanner({ sensor, title }: { sensor: Sensor; title: string }) {
