@@ -183,6 +183,6 @@ test("a removed sensor's rows are erased, and a queue does not bring it back", a
   expect(await again.readings(today)).toEqual([]);
   const rowsOf = table => server.database.db.selectFrom(table).selectAll().execute();
   await expect.poll(() => rowsOf('removedSensors'), { timeout: 30_000 }).toEqual([]);
-  expect(await rowsOf('readings')).toHaveLength(1);
+  expect(await rowsOf('readingSlots')).toHaveLength(1);
   expect(await rowsOf('rollups')).toHaveLength(3);
 });

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { zoneOffset } from '../time';
 
 export const Id = v.pipe(v.string(), v.nonEmpty('An id is needed.'), v.maxLength(128));
 
@@ -12,7 +13,7 @@ export const TimeOfDay = v.pipe(v.string(), v.isoTime('Give the time as HH:MM, s
 
 function isKnownTimeZone(timeZone: string): boolean {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    return Number.isFinite(zoneOffset(0, timeZone));
   } catch {
     return false;
   }

@@ -11,6 +11,7 @@ import {
   unitSymbol,
   type TemperatureUnit,
 } from '@sensor-companion/core/units';
+import { toThousandths } from '../readings/track';
 
 // Without the byte order mark, Excel misreads the degree sign.
 export const CSV_HEADER = '\uFEFFtime,kind,value,unit,raw\r\n';
@@ -37,10 +38,18 @@ export function csvWriter({ timeZone, unit, calibrationOffset }: CsvOptions) {
     const name = Object.entries(namedValues[kind] ?? {}).find(([, code]) => code === value)?.[0];
     return `${name ?? value},${kind === 'battery' ? '%' : ''}`;
   };
+  // A sensor repeats few values, and rounding one costs more than the rest of its row.
+  const temperatureCells = new Map<number, string>();
+  const cellsOf = (sample: Sample) => `,${sample.kind},${valueAndUnit(sample)},${sample.value}\r\n`;
+  const cachedCellsOf = (sample: Sample) => {
+    const key = toThousandths(sample.value);
+    return temperatureCells.get(key) ?? temperatureCells.set(key, cellsOf(sample)).get(key);
+  };
   return (samples: Sample[]): string => {
     let text = '';
     for (const sample of samples) {
-      text += `${writeTime(sample.at)},${sample.kind},${valueAndUnit(sample)},${sample.value}\r\n`;
+      text +=
+        writeTime(sample.at) + (sample.kind === 'temperature' ? cachedCellsOf : cellsOf)(sample);
     }
     return text;
   };

@@ -2,10 +2,11 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { limits, type Sample } from '@sensor-companion/core/model';
 import { DAY, type TimeRange } from '@sensor-companion/core/time';
 import { readPage, type Position } from '../readings/pages';
+import { readValues } from '../readings/rows';
 import type { Track } from '../readings/track';
 import { walk } from '../rollups/walk';
 
-const PAGE_ROWS = 2500;
+const PAGE_ROWS = 5000;
 
 /** Counts from the rollups, so that a late part is found without reading the parts before it. */
 export async function planParts(tracks: Track[], range: TimeRange) {
@@ -42,7 +43,11 @@ export async function planParts(tracks: Track[], range: TimeRange) {
         // A failed download is better than a short file that looks whole.
         throw new Error('The readings were removed during their export.');
       }
-      const page = await readPage(tracks, range, { start, limit: Math.min(PAGE_ROWS, left) });
+      const page = await readPage(tracks, range, {
+        start,
+        limit: Math.min(PAGE_ROWS, left),
+        read: readValues,
+      });
       yield page.samples.slice(skip);
       skip = Math.max(0, skip - page.samples.length);
       left -= page.samples.length;

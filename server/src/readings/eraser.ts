@@ -2,11 +2,9 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Transaction } from '../database/types';
 import type { Server } from '../feature';
+import { historyTables } from './tables';
 
-const erasable = [
-  { table: 'readings', order: 'at', rowsAtOnce: 4000 },
-  { table: 'rollups', order: 'block', rowsAtOnce: 500 },
-];
+const ROWS_AT_ONCE = 1000;
 
 /** Gives false once nothing is left to erase. */
 async function eraseSome(tx: Transaction): Promise<boolean> {
@@ -15,12 +13,11 @@ async function eraseSome(tx: Transaction): Promise<boolean> {
   if (!removed) {
     return false;
   }
-  for (const { table, order, rowsAtOnce } of erasable) {
+  for (const table of historyTables) {
     const ofSensor = sql`${sql.table(table)} where "sensorKey" = ${removed.key}`;
-    const key = sql`kind, ${sql.ref(order)}`;
     const { numAffectedRows } = await sql`
-      delete from ${ofSensor} and (${key}) in (
-        select ${key} from ${ofSensor} order by ${key} limit ${rowsAtOnce}
+      delete from ${ofSensor} and (kind, position) in (
+        select kind, position from ${ofSensor} order by kind, position limit ${ROWS_AT_ONCE}
       )`.execute(tx.db);
     if (numAffectedRows) {
       return true;

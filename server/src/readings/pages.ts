@@ -1,6 +1,7 @@
 import type { Sample } from '@sensor-companion/core/model';
 import type { TimeRange } from '@sensor-companion/core/time';
-import { readRange, type ReadOptions } from './rows';
+import type { ReadOptions } from './historyRows';
+import { readRange } from './rows';
 import type { Track } from './track';
 
 /** A place in a sensor's readings, which are ordered by time and then by the code of their kind. */
@@ -9,11 +10,17 @@ export interface Position {
   code: number;
 }
 
+interface PageOptions extends ReadOptions {
+  limit: number;
+  start?: Position;
+  read?: typeof readRange;
+}
+
 /** A page of several tracks merged, starting at `start`. `next` is where the following one starts. */
 export async function readPage(
   tracks: Track[],
   range: TimeRange,
-  { order = 'oldest', limit, start }: ReadOptions & { limit: number; start?: Position },
+  { order = 'oldest', limit, start, read = readRange }: PageOptions,
 ): Promise<{ samples: Sample[]; next?: Position }> {
   const oldestFirst = order === 'oldest';
   const restOf = ({ code }: Track): TimeRange => {
@@ -27,7 +34,7 @@ export async function readPage(
 
   let samples: Sample[] = [];
   for (const track of oldestFirst ? tracks : [...tracks].reverse()) {
-    samples = samples.concat(await readRange(track, restOf(track), { order, limit: limit + 1 }));
+    samples = samples.concat(await read(track, restOf(track), { order, limit: limit + 1 }));
   }
   if (tracks.length > 1) {
     samples.sort((a, b) => (oldestFirst ? a.at - b.at : b.at - a.at));

@@ -1,8 +1,8 @@
 import type { TimeRange } from '@sensor-companion/core/time';
+import type { Source } from '../database/plainSql';
 import { invalid } from '../http/errors';
 import type { Caller } from '../http/handle';
 import { getSensor } from '../sensors/store';
-import type { Source } from './track';
 
 /** The sensor that a history route asks about, once the range and the household are checked. */
 export function sensorInRange(

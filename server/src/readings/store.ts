@@ -6,13 +6,10 @@ import {
 } from '@sensor-companion/core/model';
 import { HOUR, SECOND, toIso } from '@sensor-companion/core/time';
 import type { Transaction } from '../database/types';
-import { updateRollups } from '../rollups/update';
 import type { StoredSensor } from '../sensors/store';
-import { withoutDuplicates } from './duplicates';
-import { insertRows } from './rows';
+import { byTime, insertSamples } from './insert';
+import { withoutRepeats } from './repeats';
 import { trackOf } from './track';
-
-const byTime = (a: Sample, b: Sample) => a.at - b.at;
 
 function newestAt({ latest }: StoredSensor, kind: ReadingKind): number {
   return latest[kind] ? Date.parse(latest[kind].at) : -Infinity;
@@ -31,14 +28,13 @@ export async function storeSamples(tx: Transaction, sensor: StoredSensor, sample
   for (const kind of new Set(samples.map(sample => sample.kind))) {
     const track = trackOf(tx, sensor, kind);
     const ofKind = samples.filter(sample => sample.kind === kind).sort(byTime);
-    const fresh = await withoutDuplicates(track, ofKind, newestAt(sensor, kind));
-    if (fresh.length > 0) {
-      const intervalSec = usualIntervalSec(sensor, kind);
-      fresh.forEach(sample => (sample.intervalSec ??= intervalSec));
-      await insertRows(track, fresh);
-      await updateRollups(track, fresh);
-      stored = stored.length > 0 ? stored.concat(fresh).sort(byTime) : fresh;
-    }
+    const intervalSec = usualIntervalSec(sensor, kind);
+    ofKind.forEach(sample => (sample.intervalSec ??= intervalSec));
+    const newest = newestAt(sensor, kind);
+    const isEvent = readingKinds[kind].nature === 'event';
+    const distinct = isEvent ? await withoutRepeats(track, ofKind, newest) : ofKind;
+    const inserted = await insertSamples(track, distinct, newest);
+    stored = stored.length > 0 ? stored.concat(inserted).sort(byTime) : inserted;
   }
   return stored;
 }

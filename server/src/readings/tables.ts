@@ -2,41 +2,37 @@ import { sql } from 'kysely';
 import { required } from '../database/migrate';
 import type { Migration } from '../database/types';
 
-declare module '../database/types' {
-  interface Tables {
-    readings: {
-      sensorKey: number;
-      kind: number;
-      at: number;
-      /** In thousandths. */
-      value: number;
-      /** 0 where the reading has none. */
-      intervalSec: number;
-      extra: string | null;
-    };
-    rollups: { sensorKey: number; kind: number; block: number; summaries: Buffer };
-  }
+/**
+ * History is three tables of one shape: a value under a sensor, a kind and a whole-number position.
+ * None references `sensors`, since a cascade through years of rows would stall the server.
+ */
+export interface HistoryContent {
+  /** Five minutes of raw readings, packed, by the time at which they start. */
+  readingSlots: Buffer;
+  /** The `extra` of one reading, as JSON, by its time. */
+  readingExtras: string;
+  /** A block of packed summaries, by its id. */
+  rollups: Buffer;
 }
 
-// Neither table references `sensors`: a cascade through millions of rows would stall the server.
+export type HistoryTable = keyof HistoryContent;
+export const historyTables: HistoryTable[] = ['readingSlots', 'readingExtras', 'rollups'];
+
 export const createReadingTables: Migration = async (db, engine) => {
-  await db.schema
-    .createTable('readings')
-    .addColumn('at', 'bigint', required)
-    .addColumn('sensorKey', 'integer', required)
-    .addColumn('kind', 'integer', required)
-    .addColumn('value', 'integer', required)
-    .addColumn('intervalSec', 'integer', required)
-    .addColumn('extra', 'text')
-    .addPrimaryKeyConstraint('readingsInOrder', ['sensorKey', 'kind', 'at'])
-    .$call(table => (engine === 'sqlite' ? table.modifyEnd(sql`without rowid`) : table))
-    .execute();
-  await db.schema
-    .createTable('rollups')
-    .addColumn('sensorKey', 'integer', required)
-    .addColumn('kind', 'integer', required)
-    .addColumn('block', 'bigint', required)
-    .addColumn('summaries', engine === 'sqlite' ? 'blob' : 'bytea', required)
-    .addPrimaryKeyConstraint('rollupsInOrder', ['sensorKey', 'kind', 'block'])
-    .execute();
+  const bytes = engine === 'sqlite' ? 'blob' : 'bytea';
+  const create = (name: string, type: typeof bytes | 'text', rows: 'small' | 'large') =>
+    db.schema
+      .createTable(name)
+      .addColumn('position', 'bigint', required)
+      .addColumn('sensorKey', 'integer', required)
+      .addColumn('kind', 'integer', required)
+      .addColumn('content', type, required)
+      .addPrimaryKeyConstraint(`${name}InOrder`, ['sensorKey', 'kind', 'position'])
+      .$call(table =>
+        engine === 'sqlite' && rows === 'small' ? table.modifyEnd(sql`without rowid`) : table,
+      )
+      .execute();
+  await create('readingSlots', bytes, 'small');
+  await create('readingExtras', 'text', 'small');
+  await create('rollups', bytes, 'large');
 };

@@ -1,5 +1,5 @@
 import type { ReadingKind } from '@sensor-companion/core/model';
-import type { Database } from '../database/types';
+import type { Source } from '../database/plainSql';
 import type { StoredSensor } from '../sensors/store';
 
 /** Stored in every row, so a code is never changed or reused. */
@@ -19,8 +19,6 @@ export interface Track extends Source {
   kind: ReadingKind;
   code: number;
 }
-
-export type Source = Pick<Database, 'db' | 'engine'>;
 
 export const trackOf = (
   { db, engine }: Source,

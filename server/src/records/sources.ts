@@ -1,8 +1,9 @@
 import type { RecordKind, RecordSources } from '@sensor-companion/core/sensorTypes';
 import type { TimeRange } from '@sensor-companion/core/time';
 import { findConfigHistory } from '../alerts/configHistory';
+import type { Source } from '../database/plainSql';
 import { readRange } from '../readings/rows';
-import { trackOf, type Source } from '../readings/track';
+import { trackOf } from '../readings/track';
 import type { StoredSensor } from '../sensors/store';
 
 /** All that the records of a range are derived from. */

@@ -1,8 +1,7 @@
-import { sql } from 'kysely';
 import type { Summary } from '@sensor-companion/core/series';
 import { DAY, HOUR, type TimeRange } from '@sensor-companion/core/time';
-import { inChunks, listOf } from '../database/lists';
-import { SLOT_MS } from '../readings/rows';
+import { putRows, rowsAt, rowsBetween } from '../readings/historyRows';
+import { SLOT_MS } from '../readings/slots';
 import { fromThousandths, toThousandths, type Track } from '../readings/track';
 
 /**
@@ -77,36 +76,21 @@ function unpack(block: number, bytes: Buffer): Summary[] {
   return summaries;
 }
 
-async function selectBlocks(track: Track, which: ReturnType<typeof sql>): Promise<Blocks> {
-  const { rows } = await sql<{ block: number; summaries: Buffer }>`
-    select block, summaries from rollups
-    where "sensorKey" = ${track.sensorKey} and kind = ${track.code} and block ${which}
-    order by block`.execute(track.db);
-  return new Map(rows.map(({ block, summaries }) => [block, unpack(block, summaries)]));
+export async function readBlocks(track: Track, ids: number[]): Promise<Blocks> {
+  const rows = await rowsAt(track, 'rollups', ids);
+  return new Map(rows.map(({ position, content }) => [position, unpack(position, content)]));
 }
-
-export const readBlocks = (track: Track, ids: number[]) =>
-  selectBlocks(
-    track,
-    track.engine === 'sqlite'
-      ? sql`in (select value from ${listOf(track.engine, ids)})`
-      : sql`= any(${ids})`,
-  );
 
 /** The summaries of a tier's blocks that touch the range, oldest first. */
 export async function readTier(track: Track, tier: Tier, { from, to }: TimeRange) {
-  const which = sql`between ${blockOf(tier, from)} and ${blockOf(tier, to - 1)}`;
-  return [...(await selectBlocks(track, which)).values()].flat();
+  const ids = { from: blockOf(tier, from), to: blockOf(tier, to - 1) + 1 };
+  const rows = await rowsBetween(track, 'rollups', ids);
+  return rows.flatMap(({ position, content }) => unpack(position, content));
 }
 
-export async function writeBlocks({ db, sensorKey, code }: Track, blocks: Blocks) {
-  for (const chunk of inChunks([...blocks], 50)) {
-    const rows = chunk.map(
-      ([block, summaries]) => sql`(${sensorKey}, ${code}, ${block}, ${pack(block, summaries)})`,
-    );
-    await sql`
-      insert into rollups ("sensorKey", kind, block, summaries) values ${sql.join(rows)}
-      on conflict ("sensorKey", kind, block) do update set summaries = excluded.summaries
-    `.execute(db);
-  }
-}
+export const writeBlocks = (track: Track, blocks: Blocks) =>
+  putRows(
+    track,
+    'rollups',
+    [...blocks].map(([position, summaries]) => ({ position, content: pack(position, summaries) })),
+  );

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { summaryOf, type Summary } from '@sensor-companion/core/series';
 import type { TimeRange } from '@sensor-companion/core/time';
-import { readSpans, SLOT_MS, slotOf } from '../readings/rows';
+import { readSlots, slotOf } from '../readings/slots';
 import type { Track } from '../readings/track';
 import { blockOf, readBlocks, readTier, tiers } from './blocks';
 
@@ -16,11 +16,9 @@ async function open(track: Track, level: number, runs: Summary[]): Promise<Summa
     const blocks = await readBlocks(track, ids);
     return ids.map(id => blocks.get(id) ?? []);
   }
-  const slots = new Map(runs.map(run => [slotOf(run.firstAt), [] as Summary[]]));
-  for (const sample of await readSpans(track, [...slots.keys()], SLOT_MS)) {
-    slots.get(slotOf(sample.at))?.push(summaryOf(sample));
-  }
-  return [...slots.values()];
+  const starts = runs.map(run => slotOf(run.firstAt));
+  const slots = await readSlots(track, starts);
+  return starts.map(start => slots.get(start)?.map(summaryOf) ?? []);
 }
 
 /**

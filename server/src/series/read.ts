@@ -10,13 +10,12 @@ import {
   type SeriesRequest,
   type Summary,
 } from '@sensor-companion/core/series';
-import { readBefore, readFirstFrom, readRange } from '../readings/rows';
+import { readNeighbours, readValues } from '../readings/rows';
 import type { Track } from '../readings/track';
 import { walk } from '../rollups/walk';
 
 export async function readSeries(track: Track, request: SeriesRequest): Promise<Series> {
-  const before = await readBefore(track, request.from);
-  const after = await readFirstFrom(track, request.to);
+  const { before, after } = await readNeighbours(track, request);
   const grid = gridFor(request, request.points, request.timeZone, request.minStepMs);
   const bucketAt = bucketFinder(grid);
   const byValue = isCountedByValue(request.kind);
@@ -29,7 +28,7 @@ export async function readSeries(track: Track, request: SeriesRequest): Promise<
   if (!showsSingleReadings(request, series.statistics?.count ?? 0)) {
     return series;
   }
-  const points: (Point | null)[] = [before, ...(await readRange(track, request)), after];
+  const points: (Point | null)[] = [before, ...(await readValues(track, request)), after];
   return seriesOf(
     points.filter(point => point !== null),
     request,

@@ -1,0 +1,68 @@
+import type { TimeRange } from '@sensor-companion/core/time';
+import { inChunks, isAnyOf, runSql } from '../database/plainSql';
+import type { HistoryContent, HistoryTable } from './tables';
+import type { Track } from './track';
+
+export interface Row<Table extends HistoryTable> {
+  position: number;
+  content: HistoryContent[Table];
+}
+
+export interface ReadOptions {
+  order?: 'oldest' | 'newest';
+  limit?: number;
+}
+
+const ROWS_PER_INSERT = 100;
+
+const select = <Table extends HistoryTable>(
+  track: Track,
+  table: Table,
+  rest: string,
+  parameters: unknown[],
+) =>
+  runSql<Row<Table>>(
+    track,
+    `select position, content from "${table}" where "sensorKey" = ? and kind = ? and ${rest}`,
+    [track.sensorKey, track.code, ...parameters],
+  );
+
+export function rowsBetween<Table extends HistoryTable>(
+  track: Track,
+  table: Table,
+  { from, to }: TimeRange,
+  { order = 'oldest', limit }: ReadOptions = {},
+) {
+  const sorted = `order by position ${order === 'oldest' ? 'asc' : 'desc'}`;
+  // SQLite would plan the statement again for each limit that is bound to it.
+  const limited = limit === undefined ? '' : `limit ${limit}`;
+  return select(track, table, `position >= ? and position < ? ${sorted} ${limited}`, [from, to]);
+}
+
+export async function rowsAt<Table extends HistoryTable>(
+  track: Track,
+  table: Table,
+  positions: number[],
+) {
+  const { condition, parameter } = isAnyOf(track, positions);
+  return positions.length > 0 ? select(track, table, `position ${condition}`, [parameter]) : [];
+}
+
+/** Inserts the rows, or replaces those at the same positions. */
+export async function putRows<Table extends HistoryTable>(
+  track: Track,
+  table: Table,
+  rows: Row<Table>[],
+) {
+  for (const chunk of inChunks(rows, ROWS_PER_INSERT)) {
+    const parameters: unknown[] = [];
+    chunk.forEach(row => parameters.push(track.sensorKey, track.code, row.position, row.content));
+    await runSql(
+      track,
+      `insert into "${table}" ("sensorKey", kind, position, content)
+       values ${'(?,?,?,?),'.repeat(chunk.length).slice(0, -1)}
+       on conflict ("sensorKey", kind, position) do update set content = excluded.content`,
+      parameters,
+    );
+  }
+}
