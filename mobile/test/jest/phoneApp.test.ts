@@ -41,9 +41,10 @@ beforeAll(async () => {
 }, 300_000);
 
 afterAll(async () => {
+  await testing?.cleanup();
+  runtime?.stop();
   server.disconnect();
-  await testing.cleanup();
-  runtime.stop();
+  await once(server, 'exit');
 });
 
 test.each(sensorTypes.map(({ id }) => id))(

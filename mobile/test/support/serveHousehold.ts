@@ -22,7 +22,7 @@ async function serve() {
     .match(/token=[\w-]+/g)
     .at(-1);
   process.send(`sensorcompanion://sign-in?${token}&server=${encodeURIComponent(server.url)}`);
-  process.on('disconnect', () => server.close());
+  process.on('disconnect', () => process.exit());
 }
 
 void serve();
