@@ -18,7 +18,7 @@ export function createManualClock(start = '2027-01-04T12:00:00Z') {
   return {
     now: () => now,
     after(delayMs, run) {
-      const timer = { at: now + Math.max(0, delayMs), run };
+      const timer = { at: now + Math.max(0, Math.ceil(delayMs)), run };
       timers.add(timer);
       return () => void timers.delete(timer);
     },

@@ -11,6 +11,7 @@ import { historyOf } from '../../../server/test/support/history';
 import { serverForTest } from '../../../server/test/support';
 import { asSensor, createWorld } from '../../App/Services/Simulator';
 import { createMemoryDevice } from './memoryDevice';
+import { trackRequests } from './requests';
 import { signAppIn, startApp } from './testApp';
 
 const STEP = 5 * SECOND;
@@ -23,18 +24,11 @@ export async function startHome(now, locale = {}) {
   const world = createWorld(clock);
   const device = createMemoryDevice({ clock, locale });
   const radio = world.createPhone({ pretend: device.phone });
-  const requests = new Set();
+  const requests = trackRequests();
 
   async function launch() {
     home.runtime = await startApp(server, { device, link: radio.link });
-    const { api } = home.runtime;
-    const { call } = api;
-    api.call = (...input) => {
-      const reply = call(...input);
-      const settled = reply.catch(() => {}).then(() => requests.delete(settled));
-      requests.add(settled);
-      return reply;
-    };
+    requests.of(home.runtime.api);
   }
 
   const home = {
@@ -51,9 +45,7 @@ export async function startHome(now, locale = {}) {
     async pass(ms) {
       for (let left = ms; left > 0; left -= STEP) {
         await clock.advance(Math.min(left, STEP));
-        while (requests.size > 0) {
-          await Promise.all(requests);
-        }
+        await requests.settled();
       }
     },
     passTo: time => home.pass(new Date(time).getTime() - clock.now()),

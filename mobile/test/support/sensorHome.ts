@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { listSensors } from '@sensor-companion/core/api';
 import { DAY, SECOND } from '@sensor-companion/core/time';
 import { serverForTest } from '../../../server/test/support';
@@ -6,6 +5,7 @@ import { historyOf } from '../../../server/test/support/history';
 import { createPairingFlow } from '../../App/Services/Pairing/flow';
 import { createWorld } from '../../App/Services/Simulator';
 import { createMemoryDevice } from './memoryDevice';
+import { trackRequests } from './requests';
 import { signAppIn, startApp } from './testApp';
 
 export const IOS = { name: 'ios', version: 26 };
@@ -16,21 +16,14 @@ export async function createSensorHome({ seed = 1 } = {}) {
   const { clock } = server;
   const world = createWorld(clock, { seed });
   const owner = await server.signIn();
-  const calls = new Set();
-
-  async function settle() {
-    do {
-      await Promise.allSettled(calls);
-      await nextTurn();
-    } while (calls.size > 0);
-  }
+  const requests = trackRequests();
 
   /** Moves the clock in steps, and lets the server answer between them. */
   async function pass(ms, stepMs = Math.max(SECOND / 4, Math.ceil(ms / 200))) {
-    await settle();
+    await requests.settled();
     for (let left = ms; left > 0; left -= stepMs) {
       await clock.advance(Math.min(left, stepMs));
-      await settle();
+      await requests.settled();
     }
   }
 
@@ -44,14 +37,7 @@ export async function createSensorHome({ seed = 1 } = {}) {
 
   async function launch(device, radio, phoneClock) {
     const runtime = await startApp(server, { device, link: radio.link, clock: phoneClock });
-    const { call } = runtime.api;
-    runtime.api.call = (...request) => {
-      const reply = call(...request);
-      const done = () => calls.delete(reply);
-      calls.add(reply);
-      reply.then(done, done);
-      return reply;
-    };
+    requests.of(runtime.api);
     const household = runtime.household.get() ?? (await signAppIn(runtime, server));
     await household.sensors.refresh();
     const { sensors, collector } = household;
@@ -82,7 +68,7 @@ export async function createSensorHome({ seed = 1 } = {}) {
       },
       async restart() {
         runtime.stop();
-        await settle();
+        await requests.settled();
         return launch(device, radio, phoneClock);
       },
     };
