@@ -1,0 +1,69 @@
+import { addSensorWithHistory } from '../server/test/support/history';
+import { readLink } from '../server/test/support/signIn';
+import { expect, expectAccessible, openApp, test } from './support/test';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function openAccount(page) {
+  await button(page, 'Menu').click();
+  await page.getByText('Account and household').click();
+  await expect(page.getByText('This device')).toBeVisible();
+}
+
+async function confirm(page, action, answer) {
+  await button(page, action).click();
+  await button(page.getByRole('dialog'), answer).click();
+}
+
+test('someone is invited, joins after saying yes, and is signed out when removed', async ({
+  page,
+  server,
+  owner,
+  anotherPhone,
+}) => {
+  await addSensorWithHistory(owner);
+  const theirs = await anotherPhone({ email: 'member@example.org' });
+  await openApp(page, server);
+  await openAccount(page);
+  await button(page, 'Invite someone').click();
+  await page.getByLabel('Email address').fill('owner@example.org');
+  await button(page, 'Send invitation').click();
+  await expect(page.getByText('in this household already')).toBeVisible();
+  await page.getByLabel('Email address').fill('Member@example.org');
+  await button(page, 'Send invitation').click();
+  await expect(page.getByText(/^Invited/)).toBeVisible();
+
+  await theirs.goto(readLink(server.printed.at(-1)).url);
+  await theirs.getByRole('link', { name: 'Continue in this browser' }).click();
+  await expect(theirs.getByText('Join the household of owner@example.org?')).toBeVisible();
+  await button(theirs, 'Join').click();
+  await expect(theirs.getByText('Fridge')).toBeVisible();
+  await openAccount(theirs);
+  await expect(button(theirs, 'Leave household')).toBeVisible();
+  await expect(button(theirs, 'Delete account')).toBeHidden();
+  await expectAccessible(theirs);
+
+  await confirm(page, 'Remove member@example.org', 'Remove');
+  await expect(theirs.getByText('You were signed out')).toBeVisible();
+});
+
+test('a device is signed out from another, and the owner deletes the account', async ({
+  page,
+  server,
+  anotherPhone,
+}) => {
+  const other = await anotherPhone();
+  await openApp(page, server);
+  await openAccount(page);
+  await confirm(page, 'Sign out Browser', 'Sign out');
+  await expect(other.getByText('You were signed out')).toBeVisible();
+
+  const accounts = () => server.database.db.selectFrom('accounts').selectAll().execute();
+  await confirm(page, 'Delete account', 'Cancel');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await accounts()).toHaveLength(1);
+  await confirm(page, 'Delete account', 'Delete everything');
+  await expect(button(page, 'Email me a link')).toBeVisible();
+  await expect(page.getByText('You were signed out')).toBeHidden();
+  expect(await accounts()).toEqual([]);
+});

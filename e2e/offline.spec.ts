@@ -1,0 +1,90 @@
+import { historyOf } from '../server/test/support/history';
+import { simulatorOf } from './support/simulator';
+import { expect, expectAccessible, openApp, test } from './support/test';
+
+const always = { from: 0, to: Date.parse('2100-01-01') };
+
+// The app's own files stay within reach, as they do on a phone.
+const isApiCall = url => !url.pathname.startsWith('/app');
+
+/** All that the app has written to its storage, which in a browser is IndexedDB. */
+const storedText = page =>
+  page.evaluate(async () => {
+    const result = request => new Promise(done => (request.onsuccess = () => done(request.result)));
+    const database = await result(window.indexedDB.open('sensor-companion'));
+    const [store] = database.objectStoreNames;
+    const values = await result(database.transaction(store).objectStore(store).getAll());
+    database.close();
+    return values.join('\n');
+  });
+
+const expectStored = (page, pattern) => expect.poll(() => storedText(page)).toMatch(pattern);
+
+async function appWithButton(page, server, owner) {
+  await openApp(page, server);
+  const device = await simulatorOf(page).addOwned(
+    owner,
+    { model: 'familyButton' },
+    { name: 'Hall' },
+  );
+  await expect(page.getByRole('main').getByText('Hall')).toBeVisible();
+  await expectStored(page, /"queryKey":\["sensors"\].*Hall/);
+  return {
+    device,
+    presses: () => historyOf(owner, device.sensor).readings({ ...always, kind: 'press' }),
+  };
+}
+
+test('check 10: readings collected offline upload with no duplicates', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { device, presses } = await appWithButton(page, server, owner);
+  const home = page.getByRole('main');
+  await expect.poll(async () => (await simulatorOf(page).open()).connections).toBe(1);
+  await page.route(isApiCall, route => route.abort('internetdisconnected'));
+  for (const [index, pattern] of ['single', 'double', 'long'].entries()) {
+    await device.press(pattern);
+    await expectStored(page, `"press",${index + 1},`);
+  }
+  await expect(home.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(home.getByText(/readings are waiting to upload/)).toBeVisible();
+  await expect(home.getByRole('button', { name: 'Add', exact: true })).toBeDisabled();
+
+  await page.reload();
+  await expect(home.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(home.getByText('Hall')).toBeVisible();
+  await expectAccessible(page);
+  expect(await presses()).toEqual([]);
+
+  // The first upload is stored but its reply is lost, so all of it is sent twice.
+  Object.assign(server.switches, { loseReply: 1, path: '/readings/batch' });
+  await page.unroute(isApiCall);
+  await expect.poll(() => storedText(page), { timeout: 60_000 }).not.toContain('"press",1,');
+  expect(server.switches.loseReply).toBe(0);
+  await expect(home.getByText('Offline', { exact: true })).toBeHidden();
+  expect((await presses()).map(({ value }) => value)).toEqual([1, 2, 3]);
+});
+
+test('H5: a captive portal gives the Offline banner over the cached Home', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await appWithButton(page, server, owner);
+  await page.route(isApiCall, route =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' }),
+  );
+  await page.reload();
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(page.getByRole('main').getByText('Hall')).toBeVisible();
+});
+
+test('a server slower than 10 s counts as offline', async ({ page, server, owner }) => {
+  await appWithButton(page, server, owner);
+  await page.route(isApiCall, () => {});
+  await page.reload();
+  await expect(page.getByRole('main').getByText('Hall')).toBeVisible();
+  await expect(page.getByText('Offline', { exact: true })).toBeVisible({ timeout: 30_000 });
+});
