@@ -1,4 +1,4 @@
-import { getExcursions, listReadings } from '@sensor-companion/core/api';
+import { getExcursions, listNotifications, listReadings } from '@sensor-companion/core/api';
 import type { ReadingKind } from '@sensor-companion/core/model';
 import type { Limits } from '@sensor-companion/core/sensorTypes';
 import type { TimeRange } from '@sensor-companion/core/time';
@@ -75,5 +75,15 @@ export function useExcursions(sensorId: string, range: TimeRange, limits: Limits
       })),
       next: count > excursions.length ? excursions.at(-1)?.from : undefined,
     };
+  });
+}
+
+/** Every alert that was raised, also those that quiet hours kept from being shown. */
+export function useNotificationPages(sensorId: string, range: TimeRange) {
+  const { api } = useRuntime();
+  const asked = rangeQuery(sensorId, range);
+  return usePages([...historyKey(sensorId), 'notifications', asked], async (cursor, signal) => {
+    const page = await api.call(listNotifications, { query: { ...asked, cursor } }, { signal });
+    return { items: page.notifications, next: page.nextCursor ?? undefined };
   });
 }

@@ -13,7 +13,7 @@ import { blockSwatch, paintProps, type Paint } from './swatches';
 import type { ChartProps, Drawing } from './types';
 
 const HEIGHT = 140;
-const WIDEST_BAR = 36;
+const WIDEST_BAR = 26;
 
 export interface Column extends TimeRange {
   /** One for each layer, from the bottom up. */

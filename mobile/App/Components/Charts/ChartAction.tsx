@@ -6,14 +6,20 @@ import { Tappable } from '../Tappable';
 interface Props {
   label: string;
   active?: boolean;
+  role?: 'button' | 'tab';
   onPress(): void;
 }
 
-/** A small button in a chart's heading, with a full-size target. */
-export function ChartAction({ label, active, onPress }: Props) {
+/** A small button beside a chart, with a full-size target. */
+export function ChartAction({ label, active, role = 'button', onPress }: Props) {
   const styles = useStyles();
   return (
-    <Tappable onPress={() => onPress()} style={styles.target}>
+    <Tappable
+      role={role}
+      aria-selected={role === 'tab' ? active : undefined}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       <View style={[styles.pill, active && styles.active]}>
         <AppText variant={active ? 'smallStrong' : 'small'} maxFontSizeMultiplier={1.4}>
           {label}

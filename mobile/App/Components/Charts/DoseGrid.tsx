@@ -114,7 +114,7 @@ export function DoseGrid({ doses, ...frame }: Props) {
           const here = placed.filter(dose => dose.x === x);
           return {
             value: words.day(here[0]?.dueAt ?? now),
-            details: here.map(dose => `${format.timeOfDay(dose.time)} ${dose.text()}`),
+            details: here.map(dose => `${format.timeOfDay(dose.time)}: ${dose.text()}`),
           };
         },
       }));

@@ -12,9 +12,11 @@ import type { ChartProps, Drawing, Readout } from './types';
 
 const HEIGHT = 200;
 const WIDEST_COLUMN = 30;
-/** A narrower column has no room for its phases, and is drawn in the usual one. */
-const PHASED_COLUMN = 2.5;
-const USUAL_LANE = 1;
+/** Over a longer range a column has no room for its phases, and is drawn whole. */
+const LONGEST_PHASED = 70 * DAY;
+const WHOLE_LANE = 1;
+/** Deeper sleep is drawn wider, so that phases differ in more than colour. */
+const LANE_WIDTHS = [0.45, 0.8, 1];
 
 export interface NightColumn extends TimeRange {
   spans: LaneSpan[];
@@ -39,6 +41,7 @@ function hoursInto(day: TimeRange, at: number): number {
 /** Nights side by side, each on the day of waking, from evening at the top to morning at the foot. */
 export function NightsChart({ lanes, nights, emptyText, ...frame }: Props) {
   const format = useFormat();
+  const isPhased = frame.view.range.to - frame.view.range.from <= LONGEST_PHASED;
 
   const chart = useMemo(() => {
     const columns = nights.map(night => ({ ...night, day: periodAround('day', night.to) }));
@@ -52,10 +55,11 @@ export function NightsChart({ lanes, nights, emptyText, ...frame }: Props) {
       const paths = lanes.map(() => '');
       const stops = columns.map(({ day, spans, from, to, read }) => {
         const slot = extentOf(plot, day);
-        const width = Math.max(1, Math.min(slot.width * 0.7, WIDEST_COLUMN));
+        const widest = Math.min(slot.width * 0.8, WIDEST_COLUMN);
         const yOf = (at: number) => plot.y(shareOf(hoursInto(day, at)));
-        for (const span of width < PHASED_COLUMN ? [{ from, to, lane: USUAL_LANE }] : spans) {
+        for (const span of isPhased ? spans : [{ from, to, lane: WHOLE_LANE }]) {
           const y = yOf(span.from);
+          const width = Math.max(1, widest * (LANE_WIDTHS[span.lane] ?? 1));
           paths[span.lane] += box(
             slot.centre - width / 2,
             y,
@@ -77,7 +81,7 @@ export function NightsChart({ lanes, nights, emptyText, ...frame }: Props) {
       return { share: shareOf(hours), text: format.timeOfDay(time), gridLine: true };
     });
     return { draw, axis };
-  }, [nights, lanes, format]);
+  }, [nights, lanes, isPhased, format]);
 
   return (
     <ChartFrame
@@ -85,7 +89,9 @@ export function NightsChart({ lanes, nights, emptyText, ...frame }: Props) {
       {...chart}
       height={HEIGHT}
       emptyText={nights.length === 0 ? emptyText : undefined}
-      legend={lanes.map(lane => ({ label: lane.label, swatch: blockSwatch(lane) }))}
+      legend={
+        isPhased ? lanes.map(lane => ({ label: lane.label, swatch: blockSwatch(lane) })) : undefined
+      }
     />
   );
 }

@@ -17,7 +17,7 @@ export function drawShade(plot: Plot, shade: Shade, labelAt: 'top' | 'middle') {
     .filter(span => overlaps(span, plot.range))
     .map(span => extentOf(plot, span, 1.5));
   const y = labelAt === 'top' ? lineHeightOf(plot.fontSize) / 2 + 1 : plot.height / 2;
-  const d = extents.map(({ left, width }) => box(left, 0, width, plot.height)).join('');
+  const d = extents.map(({ left, width }) => box(left, 0, width, plot.y(0))).join('');
   return {
     mark: <Path testID="shade" d={d} fill={shade.color} />,
     notes: extents

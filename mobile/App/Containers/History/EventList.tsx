@@ -1,15 +1,19 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import type { TimeRange } from '@sensor-companion/core/time';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../Components/AppText';
+import { ChartAction } from '../../Components/Charts/ChartAction';
 import { IncompleteNote } from '../../Components/Charts/ChartNotice';
 import { ListRow } from '../../Components/ListRow';
 import { Loading } from '../../Components/Loading';
 import { space } from '../../Theme';
 import type { HistoryEvent } from '../Charts/events';
 import { panelOf } from '../SensorPanels';
+import { useAlertEvents } from './useAlertEvents';
+
+const listNames = ['events', 'alerts'] as const;
 
 interface Props {
   sensor: Sensor;
@@ -22,7 +26,12 @@ interface Props {
 export function EventList({ sensor, range, header, onPick }: Props) {
   const { t } = useTranslation();
   const list = useRef<FlatList<HistoryEvent>>(null);
-  const { items, load, more } = panelOf(sensor.type).useEvents(sensor, range);
+  const [listed, setListed] = useState<(typeof listNames)[number]>('events');
+  const lists = {
+    events: panelOf(sensor.type).useEvents(sensor, range),
+    alerts: useAlertEvents(sensor, range),
+  };
+  const { items, load, more } = lists[listed];
 
   function footer() {
     if (load.state === 'loading' || (load.state === 'ready' && more)) {
@@ -31,7 +40,7 @@ export function EventList({ sensor, range, header, onPick }: Props) {
     if (load.state === 'ready' && items.length === 0) {
       return (
         <AppText variant="small" tone="muted" style={styles.nothing}>
-          {t('history.noEvents')}
+          {t(`history.none.${listed}`)}
         </AppText>
       );
     }
@@ -47,9 +56,17 @@ export function EventList({ sensor, range, header, onPick }: Props) {
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <AppText role="heading" aria-level={2} variant="small" tone="muted">
-            {t('history.events')}
-          </AppText>
+          <View role="tablist" style={styles.tabs}>
+            {listNames.map(name => (
+              <ChartAction
+                key={name}
+                role="tab"
+                label={t(`history.lists.${name}`)}
+                active={name === listed}
+                onPress={() => setListed(name)}
+              />
+            ))}
+          </View>
         </View>
       }
       ListFooterComponent={footer()}
@@ -71,6 +88,7 @@ export function EventList({ sensor, range, header, onPick }: Props) {
 
 const styles = StyleSheet.create({
   content: { padding: space.m },
-  header: { gap: space.m },
+  header: { gap: space.s },
+  tabs: { flexDirection: 'row', gap: space.s },
   nothing: { paddingVertical: space.m },
 });

@@ -47,6 +47,3 @@ export function extentOf(plot: Plot, span: TimeRange, minWidth = 1) {
   const centre = (left + right) / 2;
   return { left: centre - width / 2, width, centre };
 }
-
-export const sharedMs = (one: TimeRange, other: TimeRange) =>
-  Math.min(one.to, other.to) - Math.max(one.from, other.from);

@@ -10,7 +10,7 @@ import {
   type Statistics,
 } from '@sensor-companion/core/series';
 import { DAY, type TimeRange } from '@sensor-companion/core/time';
-import { contains, overlaps, sharedMs } from './plot';
+import { contains, overlaps } from './plot';
 import type { Trace } from './trace';
 
 type SpanningBucket = Omit<Bucket, 'at' | 'last'> & TimeRange;
@@ -18,7 +18,7 @@ type SpanningBucket = Omit<Bucket, 'at' | 'last'> & TimeRange;
 /** The readings of a range, as far as this phone knows them. */
 export interface Reduced extends Pick<
   Series,
-  'stepMs' | 'gaps' | 'statistics' | 'before' | 'after'
+  'to' | 'stepMs' | 'gaps' | 'statistics' | 'before' | 'after'
 > {
   buckets: SpanningBucket[];
   /** False when it was pieced together from other ranges. */
@@ -84,6 +84,9 @@ const heardIn = ({ firstAt, lastAt }: SpanningBucket): TimeRange => ({
   to: lastAt + 1,
 });
 
+const sharedMs = (one: TimeRange, other: TimeRange) =>
+  Math.min(one.to, other.to) - Math.max(one.from, other.from);
+
 /**
  * Stands in while a range loads or cannot be fetched. It takes the cached series that shows most of
  * the range, the finest of equals, fills the rest from the others, and adds this phone's readings.
@@ -126,6 +129,7 @@ export function patchedSeries(
     }
   });
   return {
+    to: request.to,
     stepMs: (parts[0] ?? ownPart).stepMs,
     buckets,
     gaps: gaps.sort((a, b) => a.from + a.to - b.from - b.to),
@@ -137,10 +141,10 @@ export function patchedSeries(
 }
 
 /** Its gaps, and the silence since its last reading if that has become one. */
-export function gapsUntil({ buckets, gaps, before, after }: Reduced, now: number): TimeRange[] {
+export function gapsUntil({ buckets, gaps, before, after, to }: Reduced, now: number): TimeRange[] {
   const last = buckets.at(-1);
   const lastAt = last?.lastAt ?? before?.at ?? now;
-  const isSilent = !after && isGap(now - lastAt, (last ?? before)?.intervalSec);
+  const isSilent = !after && isGap(Math.min(now, to) - lastAt, (last ?? before)?.intervalSec);
   return isSilent ? [...gaps.filter(gap => gap.from < lastAt), { from: lastAt, to: now }] : gaps;
 }
 

@@ -20,9 +20,9 @@ function PressChart({ sensor, view, caption }: PanelChartProps) {
 
   const bars = useMemo((): Bars => {
     const paints = {
-      single: { color: palette.accentWash, outline: palette.accentLine },
-      double: { color: palette.accent, outline: palette.accentLine },
-      long: { color: palette.sleepDeep, outline: palette.sleepDeep },
+      single: { color: palette.accent },
+      double: { color: palette.sleepDeep },
+      long: { color: palette.page, outline: palette.text },
     };
     return {
       layers: pressPatterns.map(each => ({ label: t(`charts.button.${each}`), ...paints[each] })),

@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Figures, spoken } from '../../../Components/Charts/Figures';
 import { LaneChart, type Lanes } from '../../../Components/Charts/LaneChart';
-import { overlaps, sharedMs } from '../../../Helpers/Charts/plot';
 import { useFormat } from '../../../Localization/FormatContext';
 import { timeWords } from '../../../Localization/timeWords';
 import { useRecordsAround } from '../../../Stores/Records';
@@ -16,12 +15,14 @@ import { useWording } from '../useWording';
 
 const [IN_RANGE, OUT_OF_RANGE] = [0, 1];
 
-const spansOf = (records: PresenceSpan[]) =>
-  records.map(({ start, end, inRange }) => ({
-    from: start,
-    to: end,
-    lane: inRange ? IN_RANGE : OUT_OF_RANGE,
-  }));
+const spansIn = (records: PresenceSpan[], range: TimeRange) =>
+  records
+    .map(({ start, end, inRange }) => ({
+      from: Math.max(start, range.from),
+      to: Math.min(end, range.to),
+      lane: inRange ? IN_RANGE : OUT_OF_RANGE,
+    }))
+    .filter(({ from, to }) => to > from);
 
 /** The time around and between the spans. */
 const unwatched = (spans: TimeRange[], { from, to }: TimeRange) =>
@@ -38,7 +39,7 @@ function PresenceChart({ sensor, view, caption }: PanelChartProps) {
   const isLoading = load.state === 'loading';
 
   const states = useMemo((): Lanes => {
-    const spans = spansOf(records);
+    const spans = spansIn(records, range);
     const past = { from: range.from, to: Math.min(range.to, now) };
     return {
       lanes: [
@@ -54,18 +55,16 @@ function PresenceChart({ sensor, view, caption }: PanelChartProps) {
     };
   }, [records, range, now, isLoading, palette, t]);
 
-  const shownIn = (lane: number) =>
-    states.spans.filter(span => span.lane === lane && overlaps(span, range));
   const lengthOf = (lane: number) => {
-    const ms = shownIn(lane).reduce((sum, span) => sum + sharedMs(span, range), 0);
+    const ms = states.spans
+      .filter(span => span.lane === lane)
+      .reduce((sum, span) => sum + span.to - span.from, 0);
     return ms > 0 ? format.duration(ms) : t('charts.never');
   };
   const figures = [
     { label: t('charts.finder.inRange'), value: lengthOf(IN_RANGE) },
     { label: t('charts.finder.outOfRange'), value: lengthOf(OUT_OF_RANGE) },
-  ].map(figure =>
-    states.spans.some(span => overlaps(span, range)) ? figure : { label: figure.label },
-  );
+  ].map(figure => (states.spans.length > 0 ? figure : { label: figure.label }));
 
   return (
     <LaneChart
@@ -82,8 +81,8 @@ function PresenceChart({ sensor, view, caption }: PanelChartProps) {
 const useEvents: UseEvents = (sensor, range) => {
   const { t, format, now } = useWording();
   const { records, load } = useRecordsAround(sensor, presenceRecords, range);
-  const items = spansOf(records)
-    .filter(span => span.lane === OUT_OF_RANGE && overlaps(span, range))
+  const items = spansIn(records, range)
+    .filter(span => span.lane === OUT_OF_RANGE)
     .map(({ from, to }): HistoryEvent => ({
       key: String(from),
       from,

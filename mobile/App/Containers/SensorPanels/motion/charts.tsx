@@ -56,7 +56,7 @@ const useEvents: UseEvents = (sensor, range) => {
   const movements = useReadingEvents(sensor.id, 'motion', range, ({ at }) =>
     armed.some(({ from, to }) => at >= from && at < to)
       ? { icon: 'shield-alert-outline', title: t('history.movedWhileArmed'), tone: 'bad' }
-      : { icon: 'motion-sensor', title: t('history.moved') },
+      : { icon: 'vibrate', title: t('history.moved') },
   );
   const changes = records
     // The state that it was added in is no change.

@@ -11,7 +11,7 @@ import type { PanelChartProps, PanelCharts } from '../PanelCharts';
 import { useWording } from '../useWording';
 import { endsIn, SleepChart, spanOf } from './SleepChart';
 
-const AROUND_NIGHT = 15 * MINUTE;
+const AROUND_NIGHT = 30 * MINUTE;
 /** A day's chart starts this long before midnight, so that its night is whole. */
 const EVENING = 6 * HOUR;
 

@@ -1,0 +1,88 @@
+import { addSensorWithHistory } from '../../server/test/support/history';
+import { expect, openApp } from './test';
+
+export { samplesEvery } from '../../server/test/support/history';
+
+export const fridgeLimits = {
+  rules: [{ event: 'temperature', enabled: true, thresholdLow: 1, thresholdHigh: 7 }],
+};
+
+export const press = (page, name) => page.getByRole('button', { name }).first().click();
+export const pickUnit = (page, name) => page.getByRole('radio', { name }).click();
+
+/** Adds a sensor with these readings, and opens its Dashboard. */
+export async function openDashboard({ page, server, owner }, readings, fields = {}) {
+  const sensor = await addSensorWithHistory(owner, fields);
+  await sensor.upload(readings);
+  await openApp(page, server);
+  await press(page, new RegExp(`^${sensor.name}`));
+  return sensor;
+}
+
+export async function showDays(page, from, to = from) {
+  await page.getByTestId('period').click();
+  await page.getByLabel('From', { exact: true }).fill(from);
+  await page.getByLabel('To', { exact: true }).fill(to);
+  await page.getByRole('button', { name: 'Show', exact: true }).click();
+}
+
+/** The same, and on to History for the days given as `yyyy-MM-dd`. */
+export async function openHistory(fixtures, readings, days, fields = {}) {
+  const sensor = await openDashboard(fixtures, readings, fields);
+  await press(fixtures.page, 'History');
+  await showDays(fixtures.page, ...days);
+  return sensor;
+}
+
+/** The first chart of the screen in front. */
+export function chartOf(page) {
+  const root = page.getByTestId('chart').filter({ visible: true }).first();
+  const surface = root.getByRole('slider');
+  const pathOf = name => root.getByTestId(name).first().getAttribute('d');
+  return {
+    root,
+    surface,
+    pathOf,
+    /** How many separate shapes one of its paths holds. */
+    shapes: async name => (await pathOf(name)).split('M').length - 1,
+    figure: label => root.getByTestId(`figure-${label}`),
+    readout: root.getByTestId('chart-readout'),
+    reset: root.getByRole('button', { name: 'Reset' }),
+    /** Waits until it shows the server's answer for its range. */
+    settled: () => expect(root.getByRole('progressbar')).toHaveCount(0),
+    /** The place that lies this share of the way across the plot. */
+    async at(share) {
+      const { x, y, width, height } = await surface.boundingBox();
+      return { x: x + width * share, y: y + height / 2 };
+    },
+  };
+}
+
+/** Real touches, which pass through Chromium's own scrolling and gesture detection. */
+export async function fingersOn(page) {
+  const cdp = await page.context().newCDPSession(page);
+  let held = [];
+  const send = (type, points) =>
+    cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({ ...point, id })),
+    });
+  const fingers = {
+    down: (...points) => send('touchStart', (held = points)),
+    up: () => send('touchEnd', []),
+    async moveTo(...targets) {
+      const starts = held;
+      for (let step = 1; step <= 12; step++) {
+        held = starts.map(({ x, y }, index) => ({
+          x: x + ((targets[index].x - x) * step) / 12,
+          y: y + ((targets[index].y - y) * step) / 12,
+        }));
+        await send('touchMove', held);
+      }
+    },
+    // Sent without waiting in between, so that a busy machine cannot make a tap into a hold.
+    tap: (point, times = 1) =>
+      Promise.all(Array.from({ length: times }, () => [fingers.down(point), fingers.up()]).flat()),
+  };
+  return fingers;
+}
