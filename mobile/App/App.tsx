@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MenuProvider } from 'react-native-popup-menu';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -25,7 +25,7 @@ export function App({ runtime }: { runtime: Runtime }) {
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
           <FormatContext value={format}>
-            <MenuProvider backHandler>
+            <MenuProvider backHandler={Platform.OS === 'android'}>
               <DropMessageHost>
                 <RuntimeProvider runtime={runtime}>
                   <CrashBoundary>

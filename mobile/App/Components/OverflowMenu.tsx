@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Menu, MenuOption, MenuOptions, MenuTrigger } from 'react-native-popup-menu';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, raised, size, space, themedStyles } from '../Theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,11 +13,25 @@ export interface MenuEntry {
   onPress: () => void;
 }
 
+/** Hangs the entries under the top bar, where the library would cover the button with them. */
+function UnderTopBar({ children, onLayout }: ViewProps) {
+  const styles = useStyles();
+  const { top, right } = useSafeAreaInsets();
+  return (
+    <View
+      onLayout={onLayout}
+      style={[styles.sheet, { top: top + size.topBar - space.xs, right: right + space.s }]}
+    >
+      {children}
+    </View>
+  );
+}
+
 export function OverflowMenu({ entries }: { entries: MenuEntry[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Menu>
+    <Menu renderer={UnderTopBar}>
       <MenuTrigger
         customStyles={{
           TriggerTouchableComponent: Tappable,
@@ -26,9 +41,7 @@ export function OverflowMenu({ entries }: { entries: MenuEntry[] }) {
       >
         <Icon name="dots-vertical" size={size.rowIcon} tone="onTopBar" />
       </MenuTrigger>
-      <MenuOptions
-        customStyles={{ optionsContainer: styles.sheet, OptionTouchableComponent: Tappable }}
-      >
+      <MenuOptions customStyles={{ OptionTouchableComponent: Tappable }}>
         {entries.map(({ icon, label, onPress }) => (
           <MenuOption key={label} onSelect={() => onPress()}>
             <View style={styles.entry}>
@@ -51,8 +64,8 @@ const useStyles = themedStyles(palette => ({
   },
   sheet: {
     ...raised,
+    position: 'absolute',
     width: 280,
-    marginTop: size.touch,
     paddingVertical: space.xs,
     borderRadius: corner.card,
     backgroundColor: palette.card,
