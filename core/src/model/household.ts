@@ -32,7 +32,17 @@ export const Identity = v.object({
 });
 export type Identity = v.InferOutput<typeof Identity>;
 
-const Label = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxLength(100));
+/** Tidied, never refused: an odd model name must not keep a phone from signing in. */
+const Label = v.pipe(
+  v.string(),
+  v.transform(
+    text =>
+      text
+        .replace(/[\s\0]+/g, ' ')
+        .trim()
+        .slice(0, 100) || 'Unknown',
+  ),
+);
 
 /** What a phone says of itself at sign-in. */
 export const PhoneDetails = v.object({

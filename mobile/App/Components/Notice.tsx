@@ -41,5 +41,5 @@ const useStyles = themedStyles(palette => ({
     paddingVertical: space.xl,
   },
   halo: { padding: space.m, borderRadius: corner.round, backgroundColor: palette.accentWash },
-  message: { maxWidth: 420 },
+  message: { width: '100%', maxWidth: 420 },
 }));

@@ -72,6 +72,19 @@ test('a 401 gets one refresh, and a second 401 signs out', async () => {
   expect(runtime.sessionKeeper.lastEnding.get()).toBe('revoked');
 });
 
+test('a token that expires while the app sleeps between refresh and retry is replaced', async () => {
+  const { server, runtime, household, device } = await appWithFridge();
+  const { set } = device.secureStore;
+  device.secureStore.set = (...entry) => {
+    device.secureStore.set = set;
+    expireAccessTokens(server);
+    return set(...entry);
+  };
+  expireAccessTokens(server);
+  expect(await runtime.api.call(getIdentity)).toMatchObject({ email });
+  expect(runtime.household.get()).toBe(household);
+});
+
 test('a slow or failing server means offline, never signed out, and its return is noticed', async () => {
   const { server, runtime, household } = await appWithFridge();
   server.switches.delayMs = 500;

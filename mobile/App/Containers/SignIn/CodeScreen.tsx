@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionButton } from '../../Components/ActionButton';
 import { useDropMessage } from '../../Components/DropMessage';
 import { Notice } from '../../Components/Notice';
@@ -31,11 +32,13 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignInCode'>) {
         <ActionButton label={t('signIn.code.submit')} busy={signIn.isPending} onPress={submit} />
       }
     >
-      <Notice
-        icon="email-outline"
-        title={t('signIn.code.title')}
-        message={t('signIn.code.message', { email })}
-      />
+      <View>
+        <Notice
+          icon="email-outline"
+          title={t('signIn.code.title')}
+          message={t('signIn.code.message', { email })}
+        />
+      </View>
       <TextField
         label={t('signIn.code.label')}
         hint={t('signIn.code.hint')}

@@ -1,6 +1,7 @@
 import { Email } from '@sensor-companion/core/model';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import * as v from 'valibot';
 import { ActionButton } from '../../Components/ActionButton';
 import { Banner } from '../../Components/Banner';
@@ -44,16 +45,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   );
 
   return (
-    <Page
-      title={t('common.appName')}
-      footer={
-        <ActionButton label={t('signIn.sendLink')} busy={request.isPending} onPress={sendLink} />
-      }
-    >
+    <Page title={t('signIn.title')}>
       {wasRevoked && (
         <Banner icon="logout" title={t('signIn.revokedTitle')} detail={t('signIn.revokedDetail')} />
       )}
-      <Notice icon="access-point" title={t('signIn.welcome')} message={t('signIn.intro')} />
+      <View>
+        <Notice icon="access-point" title={t('common.appName')} message={t('signIn.intro')} />
+      </View>
       <EmailField
         autoComplete="email"
         value={email}
@@ -65,6 +63,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           request.reset();
         }}
       />
+      <ActionButton label={t('signIn.sendLink')} busy={request.isPending} onPress={sendLink} />
       {passkey.supported && (
         <ActionButton
           look="outlined"

@@ -4,12 +4,16 @@ import {
   type RouteInput,
   type RouteReply,
 } from '@sensor-companion/core/api';
+import { MINUTE } from '@sensor-companion/core/time';
 import { createObservable, type Observable } from '../../Helpers/emitter';
 import type { Session, SessionKeeper } from '../Session/sessionKeeper';
 import { parseJson } from '../../Helpers/parseJson';
 import { ApiError, isRefusal } from './ApiError';
 import type { CorrectedClock } from './correctedClock';
 import { send, urlOf, type Request } from './transport';
+
+/** Only the refusal of so new a token signs out. An older one may have expired while the app slept. */
+const FRESH_TOKEN_MS = MINUTE;
 
 export interface CallOptions {
   signal?: AbortSignal;
@@ -48,13 +52,21 @@ function decode<R extends Route>(route: R, text: string): RouteReply<R> {
   return reply as RouteReply<R>;
 }
 
+const onUnauthorized = (recover: () => Promise<string>) => (error: unknown) =>
+  isRefusal(error, 401) ? recover() : Promise.reject(error);
+
 export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Api {
   const reachable = createObservable(true);
+  const turns = { started: 0, reported: 0 };
+  let renewedAt = -Infinity;
   const renewals = new WeakMap<Session, Promise<string>>();
 
   async function exchange(sent: Request): Promise<string> {
+    const turn = ++turns.started;
+    // An old request that fails late says nothing against a newer one that was answered.
     const tellReachable = (answered: boolean) => {
-      if (sent.serverUrl === sessionKeeper.serverUrl.get()) {
+      if (turn > turns.reported && sent.serverUrl === sessionKeeper.serverUrl.get()) {
+        turns.reported = turn;
         reachable.set(answered);
       }
     };
@@ -77,27 +89,20 @@ export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Ap
     }
   }
 
-  async function signOutIfRefused<Result>(session: Session, attempt: Promise<Result>) {
-    try {
-      return await attempt;
-    } catch (error) {
-      if (!isRefusal(error, 401)) {
-        throw error;
-      }
-      assertCurrent(session);
-      await sessionKeeper.end('revoked');
-      throw new ApiError('signedOut');
-    }
+  async function signOut(session: Session): Promise<never> {
+    assertCurrent(session);
+    await sessionKeeper.end('revoked');
+    throw new ApiError('signedOut');
   }
 
   async function renew(session: Session, refreshToken: string): Promise<string> {
-    const { serverUrl } = session;
-    const attempt = exchange({
+    renewedAt = clock.now();
+    const reply = await exchange({
       route: refreshTokens,
       input: { body: { refreshToken } },
-      serverUrl,
-    });
-    const grant = decode(refreshTokens, await signOutIfRefused(session, attempt));
+      serverUrl: session.serverUrl,
+    }).catch(onUnauthorized(() => signOut(session)));
+    const grant = decode(refreshTokens, reply);
     assertCurrent(session);
     await sessionKeeper.keepTokens(grant);
     return grant.accessToken;
@@ -111,8 +116,7 @@ export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Ap
     });
     assertCurrent(session);
     if (!tokens) {
-      await sessionKeeper.end('revoked');
-      throw new ApiError('signedOut');
+      return signOut(session);
     }
     if (!renewals.has(session) && tokens.accessToken === refused) {
       const renewal = renew(session, tokens.refreshToken).finally(() => renewals.delete(session));
@@ -127,16 +131,19 @@ export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Ap
     }
     const session = sessionKeeper.session.get();
     assertCurrent(session);
-    const attempt = (accessToken: string) =>
-      exchange({ ...options, route, input, serverUrl: session.serverUrl, accessToken });
-
-    const firstToken = await accessTokenOf(session);
-    const reply = await attempt(firstToken).catch(async (error: unknown) => {
-      if (!isRefusal(error, 401)) {
-        throw error;
-      }
-      return signOutIfRefused(session, attempt(await accessTokenOf(session, firstToken)));
-    });
+    const attempt = async (refused?: string): Promise<string> => {
+      const accessToken = await accessTokenOf(session, refused);
+      const issuedAt = renewedAt;
+      const { serverUrl } = session;
+      return exchange({ ...options, route, input, serverUrl, accessToken }).catch(
+        onUnauthorized(() =>
+          refused && clock.now() - issuedAt < FRESH_TOKEN_MS
+            ? signOut(session)
+            : attempt(accessToken),
+        ),
+      );
+    };
+    const reply = await attempt();
     assertCurrent(session);
     return reply;
   }
