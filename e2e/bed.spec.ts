@@ -1,0 +1,69 @@
+import { DAY, HOUR } from '@sensor-companion/core/time';
+import { historyOf, samplesEvery } from '../server/test/support/history';
+import { test } from './support/livedIn';
+import { expect, expectAccessible } from './support/test';
+
+test('acceptance check 6: the wake-time of last night is changed to 07:10, and the night before has no Edit', async ({
+  page,
+  home,
+  owner,
+}) => {
+  const { app, tap, button } = home;
+  const { act } = await home.pair('Family Bed Strip', { preset: 'No alarm' });
+  const from = Date.parse('2027-01-03T23:00:00Z') - DAY;
+  const nightBefore = samplesEvery(300, { from, to: from + 7 * HOUR }, () => 1);
+  await historyOf(owner, await home.sensor()).upload(
+    nightBefore.map(sample => ({ ...sample, kind: 'sleepPhase' })),
+  );
+  await act('Play a night');
+  await expect(button(/Edit Night/)).toContainText('to Mon 07:');
+
+  await tap(/Edit Night/);
+  await app.getByLabel('Wake-time').fill('2027-01-03T07:10');
+  await expect(app.getByText('The wake-time must come after the bed-time.')).toBeVisible();
+  await expect(button('Save')).toBeDisabled();
+  await app.getByLabel('Wake-time').fill('2027-01-04T07:10');
+  await button(/^Delete Deep sleep/)
+    .first()
+    .click();
+  await expectAccessible(page);
+  await tap('Back');
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await tap('Save');
+  await expect(button(/Edit Night/)).toContainText('to Mon 07:10, edited');
+
+  await tap('History');
+  await app.getByRole('radio', { name: 'Day' }).click();
+  await expect(button(/07:10 · Edited/i)).toBeVisible();
+  await tap(/^Previous/);
+  await expect(button(/23:00.06:00/)).toBeVisible();
+  await expect(button(/^Edit/)).toHaveCount(0);
+});
+
+test.describe('early in the morning', () => {
+  test.use({ startsAt: '2027-01-04T06:26:00Z' });
+
+  test('the alarm rings at the first light phase in the window, until it is stopped', async ({
+    page,
+    home,
+  }) => {
+    const { app } = home;
+    const { act } = await home.pair('Family Bed Strip', {
+      preset: 'Every day',
+      setUp: () => app.getByLabel('Earliest').fill('06:25'),
+    });
+    await expect(home.button(/Wake window/)).toContainText('06:25 to 07:00, every day');
+    await act('Deep');
+    await expect.poll(async () => (await home.sensor()).latest.sleepPhase?.value).toBe(2);
+    expect(await home.shown()).toEqual([]);
+
+    await act('Light');
+    await expect(app.getByRole('heading', { name: 'Time to wake up' })).toBeVisible();
+    const ringing = () => page.evaluate(() => window.phone.shown.get().map(({ sound }) => sound));
+    expect(await ringing()).toEqual(['alarm']);
+    await expectAccessible(page);
+    await home.tap('Stop');
+    await expect(home.button(/Wake window/)).toBeVisible();
+    expect(await ringing()).toEqual([]);
+  });
+});

@@ -1,0 +1,55 @@
+import { test } from './support/livedIn';
+import { expect, expectAccessible } from './support/test';
+
+test('acceptance check 5: a dose due at 08:00 with a grace of 30 is missed at 08:30, with a reminder', async ({
+  page,
+  home,
+}) => {
+  const { app } = home;
+  const { act } = await home.pair('Family Pill Box', { preset: 'Once a day' });
+  await expect(home.headline).toContainText('Next at 08:00');
+  await home.reopenAt('2027-01-04T08:25:00Z');
+  await expect(home.button(/^Pill box, Due at 08:00/)).toBeVisible();
+  expect([await home.shown(), await home.stored()]).toEqual([[], []]);
+
+  await home.reopenAt('2027-01-04T08:29:40Z');
+  await home.tap(/^Pill box/);
+  await expect(home.headline).toContainText('Missed 08:00', { timeout: 60_000 });
+  await expect.poll(home.shown).toEqual([expect.stringContaining('08:00 dose')]);
+  await expect.poll(home.stored).toMatchObject([{ event: 'missedDose' }]);
+  await expectAccessible(page);
+
+  await act('Open lid');
+  await expect(app.getByText(/^Taken late, at 08:3\d$/)).toBeVisible();
+});
+
+test('a Shelly door sensor is the lid of a box with edited times, also offline', async ({
+  page,
+  home,
+  server,
+}) => {
+  const { app } = home;
+  const { act } = await home.pair('Shelly BLU Door', {
+    as: 'Pill box',
+    preset: 'Three times a day',
+    async setUp() {
+      await app.getByLabel('Dose 2', { exact: true }).fill('20:00');
+      await expect(app.getByText('Two doses have the same time.')).toBeVisible();
+      await app.getByLabel('Dose 2', { exact: true }).fill('13:15');
+      await expect(app.getByTestId('setupSentence')).toContainText('08:00, 13:15, 20:00');
+      await expectAccessible(page);
+    },
+  });
+  expect((await home.sensor()).config).toEqual({
+    times: ['08:00', '13:15', '20:00'],
+    graceMin: 30,
+    timeZone: 'Europe/London',
+  });
+  await expect(home.headline).toContainText('Next at 08:00');
+  await expect(app.getByText('Today’s doses').locator('..').getByText('Pending')).toHaveCount(3);
+
+  server.switches.fail = Infinity;
+  await act('Open lid');
+  await expect(app.getByText(/^Taken at 07:5\d$/)).toBeVisible();
+  await expect(home.headline).toContainText('Next at 13:15');
+});
