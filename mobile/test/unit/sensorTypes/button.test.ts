@@ -45,6 +45,15 @@ describe('a button', () => {
     expect(await button.readings('press')).toHaveLength(2);
   });
 
+  it('set to automation is logged, and leaves the phone alone', async () => {
+    const home = await startHome(NOON);
+    const button = await home.add('shellyButton', { preset: 'automation' });
+    await press(home, button, 'single', 'double', 'long');
+    expect((await button.readings('press')).map(({ value }) => value)).toEqual([1, 2, 3]);
+    expect(home.device.phone.pressedMediaKeys.get()).toEqual([]);
+    expect(home.household().behaviours.camera.get()).toBeNull();
+  });
+
   it('takes a photo with the app in front, and otherwise offers the camera', async () => {
     const home = await startHome(NOON);
     const button = await home.add('familyButton', { preset: 'camera' });

@@ -59,7 +59,7 @@ describe('a tag that is left behind', () => {
   it('alerts without a place when location is not allowed', async () => {
     const home = await startHome(NOON);
     home.device.phone.setPermission('location', 'denied');
-    const tag = await home.add('familyFinder');
+    const tag = await home.add('familyFinder', { preset: 'bag' });
     await lose(home, tag, MINUTE);
     expect(home.notices).toHaveLength(1);
     expect((await lossOf(tag)).extra).not.toHaveProperty('place');
