@@ -12,6 +12,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('@react-native-camera-roll/camera-roll', () => ({}));
 
 const patiently = { timeout: 30_000 };
 let server, runtime, testing, errors;
@@ -48,11 +49,14 @@ afterAll(async () => {
 });
 
 test.each(sensorTypes.map(({ id }) => id))(
-  'opened by its sign-in link, the app shows the Dashboard and History of a %s sensor',
+  'opened by its sign-in link, the app shows the Dashboard, History and Settings of a %s sensor',
   async type => {
     await press(new RegExp(`^My ${type},`));
     await press(/History/);
     await testing.screen.findByText('Week', {}, patiently);
+    await press('Back');
+    await press(/Settings$/);
+    await testing.screen.findByText('Remove sensor', {}, patiently);
     await press('Back');
     await press('Back');
     expect(errors.mock.calls).toEqual([]);
