@@ -55,7 +55,7 @@ test.each(sensorTypes.map(({ id }) => id))(
     await press(/History/);
     await testing.screen.findByText('Week', {}, patiently);
     await press('Back');
-    await press(/Settings$/);
+    await testing.fireEvent.press(await testing.screen.findByText('Settings', {}, patiently));
     await testing.screen.findByText('Remove sensor', {}, patiently);
     await press('Back');
     await press('Back');
