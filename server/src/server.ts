@@ -8,6 +8,7 @@ import { createHooks, type Feature, type Server } from './feature';
 import { features } from './features';
 import { notFound, sendError, unauthorized } from './http/errors';
 import { createRouter } from './http/handle';
+import { acceptJsonBodies } from './http/jsonBodies';
 import type { Settings } from './settings';
 
 export interface ServerOptions {
@@ -40,6 +41,7 @@ function createApp({ tls, trustProxy, logLevel }: Settings): FastifyInstance {
     logger: { level: logLevel, stream: process.stderr, serializers: { req } },
     logController: new LogController({ disableRequestLogging: true }),
   });
+  acceptJsonBodies(app);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(async () => {
     throw notFound('There is no such route.');

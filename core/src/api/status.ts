@@ -9,3 +9,10 @@ export const checkHealth = route({
   open: true,
   reply: v.object({ status: v.literal('ok'), time: IsoTime }),
 });
+
+export const describeApi = route({
+  method: 'GET',
+  path: '/openapi.json',
+  summary: 'Describe every route, as an OpenAPI 3.1 document',
+  open: true,
+});

@@ -90,8 +90,8 @@ export function createSeriesBuilder(
   let open: { span: TimeRange; run: Summary; counts: Bucket['counts'] } | undefined;
 
   function noteSilenceUntil(nextAt: number) {
-    const sinceAt = whole?.lastAt ?? before?.at ?? nextAt;
-    if (nextAt > request.from && isGap(nextAt - sinceAt, (whole ?? before)?.intervalSec)) {
+    const sinceAt = open?.run.lastAt ?? before?.at ?? nextAt;
+    if (nextAt > request.from && isGap(nextAt - sinceAt, (open?.run ?? before)?.intervalSec)) {
       gaps.push({ from: Math.max(sinceAt, request.from), to: Math.min(nextAt, request.to) });
       gaps = gaps.length > 2 * limits.seriesPoints ? longest(gaps) : gaps;
     }
@@ -100,6 +100,7 @@ export function createSeriesBuilder(
   function closeBucket() {
     if (open) {
       const { span, run, counts } = open;
+      whole = extend(whole, run);
       const { min, mean, max, count, seconds } = statisticsOf(run, Math.min(span.to, request.to));
       const { firstAt, lastAt, last, intervalSec } = run;
       const at = span.from;
@@ -122,7 +123,6 @@ export function createSeriesBuilder(
   return {
     add(piece: Piece) {
       noteSilenceUntil(piece.firstAt);
-      whole = extend(whole, piece);
       if (grid && open && piece.firstAt < open.span.to) {
         extend(open.run, piece);
       } else {

@@ -60,7 +60,8 @@ export const lastPointOf = ({ lastAt, last, intervalSec }: Summary): Point => ({
 /** Lengthens `run`, in place, by the run that follows it. Without one, it gives a copy of `next`. */
 export function extend(run: Summary | undefined, next: Summary): Summary {
   if (!run) {
-    return { ...next };
+    const { min, max, count, firstAt, lastAt, last, intervalSec, heldMs, weightedSum, gaps } = next;
+    return { min, max, count, firstAt, lastAt, last, intervalSec, heldMs, weightedSum, gaps };
   }
   const held = holdUntilNext(run, next.firstAt);
   run.gaps += next.gaps + (held < next.firstAt - run.lastAt ? 1 : 0);

@@ -12,10 +12,36 @@ export function parseIsoTime(text: string): number {
   return day > 28 && new Date(text.slice(0, 10)).getUTCDate() !== day ? NaN : Date.parse(text);
 }
 
+const SECONDS_IN_UTC = /^.{14}[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
+/** `parseIsoTime` for many times in order. Within one hour it reads only the last digits. */
+export function isoReader(): (text: string) => number {
+  let [hourText, hourStart] = ['', NaN];
+  return text => {
+    if (!SECONDS_IN_UTC.test(text)) {
+      return parseIsoTime(text);
+    }
+    if (text.slice(0, 14) !== hourText) {
+      hourText = text.slice(0, 14);
+      hourStart = parseIsoTime(`${hourText}00Z`);
+    }
+    const digit = (index: number) => text.charCodeAt(index) - 48;
+    const seconds = digit(14) * 600 + digit(15) * 60 + digit(17) * 10 + digit(18);
+    return hourStart + seconds * SECOND + digit(20) * 100 + digit(21) * 10 + digit(22);
+  };
+}
+
 const padded = (count: number, digits: number) =>
   Array.from({ length: count }, (_, number) => String(number).padStart(digits, '0'));
 const TWO_DIGITS = padded(60, 2);
 const THREE_DIGITS = padded(1000, 3);
+
+function describeDate(date: Date): string {
+  const year = date.getUTCFullYear();
+  return year < 1000 || year > 9999
+    ? date.toISOString().slice(0, -13)
+    : `${year}-${TWO_DIGITS[date.getUTCMonth() + 1]}-${TWO_DIGITS[date.getUTCDate()]}T`;
+}
 
 function describeOffset(offset: number): string {
   const minutes = Math.abs(offset) / MINUTE;
@@ -37,7 +63,7 @@ export function isoWriter(offsetAt?: (at: number) => number): (at: number) => st
     const wall = at + offset;
     if (Math.floor(wall / DAY) !== day) {
       day = Math.floor(wall / DAY);
-      date = new Date(wall).toISOString().slice(0, -13);
+      date = describeDate(new Date(wall));
     }
     const time = wall - day * DAY;
     const hours = TWO_DIGITS[Math.floor(time / HOUR)];

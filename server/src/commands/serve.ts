@@ -23,6 +23,8 @@ export function lockDatabase({ database }: Settings) {
 export function closeOnSignal(server: BuiltServer) {
   const stop = (signal: string) => {
     server.log.info({ signal }, 'Shutting down');
+    // A connection whose last request has just ended would otherwise be kept alive.
+    setInterval(() => server.app.server.closeIdleConnections(), 100).unref();
     setTimeout(() => server.app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     return server.close();
   };

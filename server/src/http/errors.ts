@@ -59,6 +59,9 @@ function asRefusal(error: FastifyError | Refusal, request: FastifyRequest): Refu
     const limit = kib < 1024 ? `${kib} KiB` : `${kib / 1024} MiB`;
     return new Refusal(413, 'tooLarge', `This request holds at most ${limit}.`);
   }
+  if (status === 415) {
+    return new Refusal(415, 'invalid', 'Send JSON, with Content-Type: application/json.');
+  }
   if (status < 500) {
     return new Refusal(status, 'invalid', error.message);
   }

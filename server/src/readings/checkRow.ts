@@ -3,10 +3,11 @@ import {
   limits,
   readingKinds,
   type JsonObject,
-  type ReadingKind,
+  ReadingKind,
+  type ReadingKindTraits,
   type SensorSample,
 } from '@sensor-companion/core/model';
-import { DAY, MINUTE, parseIsoTime, SECOND } from '@sensor-companion/core/time';
+import { DAY, MINUTE, SECOND } from '@sensor-companion/core/time';
 import { fromThousandths, toThousandths } from './track';
 
 const LONGEST_INTERVAL_SEC = (7 * DAY) / SECOND;
@@ -14,8 +15,9 @@ const LONGEST_INTERVAL_SEC = (7 * DAY) / SECOND;
 const isObject = (value: unknown): value is JsonObject =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
-const isKind = (kind: unknown): kind is ReadingKind =>
-  typeof kind === 'string' && Object.hasOwn(readingKinds, kind);
+const kinds = new Map<unknown, ReadingKindTraits & { kind: ReadingKind }>(
+  ReadingKind.options.map(kind => [kind, { kind, ...readingKinds[kind] }]),
+);
 
 function fitsExtra(extra: unknown): extra is JsonObject {
   try {
@@ -30,26 +32,32 @@ function fitsExtra(extra: unknown): extra is JsonObject {
  * An uploaded row as a sample, or the reason why it is rejected. Checked by hand, since a schema
  * costs more per row than storing it does.
  */
-export function checkRow(row: unknown, now: number): SensorSample | string {
+export function checkRow(
+  row: unknown,
+  now: number,
+  readTime: (text: string) => number,
+): SensorSample | string {
   if (!isObject(row)) {
     return 'A reading is an object with sensorId, at, kind and value.';
   }
-  const { sensorId, kind, value } = row;
-  const [intervalSec, extra] = [row.intervalSec ?? undefined, row.extra ?? undefined];
+  const { sensorId, value } = row;
+  const intervalSec = row.intervalSec ?? undefined;
+  const extra = row.extra ?? undefined;
   if (typeof sensorId !== 'string' || sensorId.length > 128 || sensorId.includes('\0')) {
     return "sensorId: Give the sensor's id.";
   }
-  const at = typeof row.at === 'string' ? parseIsoTime(row.at) : NaN;
+  const at = typeof row.at === 'string' ? readTime(row.at) : NaN;
   if (Number.isNaN(at)) {
     return `at: ${TIME_FORMAT}`;
   }
   if (at > now + limits.aheadOfServerMs) {
     return `at: The time is over ${limits.aheadOfServerMs / MINUTE} minutes ahead of the server.`;
   }
-  if (!isKind(kind)) {
-    return `kind: The kinds are ${Object.keys(readingKinds).join(', ')}.`;
+  const traits = kinds.get(row.kind);
+  if (!traits) {
+    return `kind: The kinds are ${ReadingKind.options.join(', ')}.`;
   }
-  const { min, max, nature } = readingKinds[kind];
+  const { kind, min, max, nature } = traits;
   if (typeof value !== 'number' || !(value >= min && value <= max)) {
     return `value: A ${kind} reading is a number from ${min} to ${max}.`;
   }

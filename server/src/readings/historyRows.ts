@@ -3,9 +3,14 @@ import { inChunks, isAnyOf, runSql } from '../database/plainSql';
 import type { HistoryContent, HistoryTable } from './tables';
 import type { Track } from './track';
 
-export interface Row<Table extends HistoryTable> {
+interface Row<Table extends HistoryTable> {
   position: number;
   content: HistoryContent[Table];
+}
+
+export interface PackedRow {
+  position: number;
+  content: Buffer;
 }
 
 export interface ReadOptions {

@@ -2,7 +2,7 @@ import type { Sample } from '@sensor-companion/core/model';
 import { summarize, type Summary } from '@sensor-companion/core/series';
 import { inChunks } from '../database/plainSql';
 import { updateRollups } from '../rollups/update';
-import { putRows, type Row } from './historyRows';
+import { putRows, type PackedRow } from './historyRows';
 import { packSlot, readSlots, slotOf } from './slots';
 import type { Track } from './track';
 
@@ -14,7 +14,8 @@ export const byTime = (a: Sample, b: Sample) => a.at - b.at;
 function groupBySlot(samples: Sample[]) {
   const groups: { start: number; samples: Sample[] }[] = [];
   for (const sample of samples) {
-    const [group, start] = [groups.at(-1), slotOf(sample.at)];
+    const group = groups.at(-1);
+    const start = slotOf(sample.at);
     if (group?.start !== start) {
       groups.push({ start, samples: [sample] });
     } else if (group.samples.at(-1)?.at !== sample.at) {
@@ -34,7 +35,7 @@ export async function insertSamples(track: Track, samples: Sample[], newestAt: n
   for (const groups of inChunks(groupBySlot(samples), SLOTS_AT_ONCE)) {
     const starts = groups.map(({ start }) => start).filter(start => start <= newestAt);
     const stored = await readSlots(track, starts);
-    const rows: Row<'readingSlots'>[] = [];
+    const rows: PackedRow[] = [];
     for (const { start, samples: given } of groups) {
       const held = stored.get(start);
       const taken = held && new Set(held.map(({ at }) => at));

@@ -1,6 +1,6 @@
 import type { Sample } from '@sensor-companion/core/model';
 import { MINUTE } from '@sensor-companion/core/time';
-import { rowsAt, type Row } from './historyRows';
+import { rowsAt, type PackedRow } from './historyRows';
 import { fromThousandths, toThousandths, type Track } from './track';
 
 // A row for each reading makes uploads and exports several times slower, and the file twice as big.
@@ -12,7 +12,7 @@ export const slotOf = (at: number) => Math.floor(at / SLOT_MS) * SLOT_MS;
 const READING_BYTES = 12;
 
 /** Packs the readings of one slot, given oldest first. */
-export function packSlot(position: number, samples: Sample[]): Row<'readingSlots'> {
+export function packSlot(position: number, samples: Sample[]): PackedRow {
   const content = Buffer.allocUnsafe(samples.length * READING_BYTES);
   let offset = 0;
   for (const { at, value, intervalSec = 0 } of samples) {
@@ -24,7 +24,7 @@ export function packSlot(position: number, samples: Sample[]): Row<'readingSlots
 }
 
 /** Oldest first, without their extras. */
-export function unpackSlot({ kind }: Track, { position, content }: Row<'readingSlots'>): Sample[] {
+export function unpackSlot({ kind }: Track, { position, content }: PackedRow): Sample[] {
   const samples: Sample[] = [];
   for (let offset = 0; offset < content.length; offset += READING_BYTES) {
     samples.push({

@@ -1,7 +1,7 @@
 import {
   presenceValue,
   readingKinds,
-  type ReadingKind,
+  ReadingKind,
   type Sample,
 } from '@sensor-companion/core/model';
 import { HOUR, SECOND, toIso } from '@sensor-companion/core/time';
@@ -10,6 +10,9 @@ import type { StoredSensor } from '../sensors/store';
 import { byTime, insertSamples } from './insert';
 import { withoutRepeats } from './repeats';
 import { trackOf } from './track';
+
+const kindsIn = (samples: Sample[]) =>
+  ReadingKind.options.filter(kind => samples.some(sample => sample.kind === kind));
 
 function newestAt({ latest }: StoredSensor, kind: ReadingKind): number {
   return latest[kind] ? Date.parse(latest[kind].at) : -Infinity;
@@ -25,7 +28,7 @@ function usualIntervalSec({ settings }: StoredSensor, kind: ReadingKind): number
 /** Stores a locked sensor's samples with their rollups. Gives those that were new, oldest first. */
 export async function storeSamples(tx: Transaction, sensor: StoredSensor, samples: Sample[]) {
   let stored: Sample[] = [];
-  for (const kind of new Set(samples.map(sample => sample.kind))) {
+  for (const kind of kindsIn(samples)) {
     const track = trackOf(tx, sensor, kind);
     const ofKind = samples.filter(sample => sample.kind === kind).sort(byTime);
     const intervalSec = usualIntervalSec(sensor, kind);
@@ -44,9 +47,10 @@ const wasHeard = ({ kind, value }: Sample) =>
 
 /** Moves the sensor's headline on to newly stored samples, unless they came late. */
 export function noteLatest(sensor: StoredSensor, stored: Sample[]) {
-  const lastOfKind = new Map<ReadingKind, Sample>();
-  stored.forEach(sample => lastOfKind.set(sample.kind, sample));
-  for (const { kind, at, value, extra } of lastOfKind.values()) {
+  const lastOfEach = kindsIn(stored).flatMap(
+    kind => stored.findLast(sample => sample.kind === kind) ?? [],
+  );
+  for (const { kind, at, value, extra } of lastOfEach) {
     if (at > newestAt(sensor, kind)) {
       sensor.latest[kind] = { at: toIso(at), value, extra };
       sensor.batteryPct = kind === 'battery' ? Math.round(value) : sensor.batteryPct;

@@ -1,5 +1,6 @@
 import type { RouteReply, uploadReadings } from '@sensor-companion/core/api';
 import type { Sample } from '@sensor-companion/core/model';
+import { isoReader } from '@sensor-companion/core/time';
 import type { Server } from '../feature';
 import type { Caller } from '../http/handle';
 import { lockSensors, NO_SUCH_SENSOR, saveSensor } from '../sensors/store';
@@ -8,6 +9,12 @@ import { noteLatest, storeSamples } from './store';
 
 type Receipt = RouteReply<typeof uploadReadings>;
 
+interface Group {
+  sensorId: string;
+  samples: Sample[];
+  indexes: number[];
+}
+
 /** Rows, rollups and whatever the hooks add are on disk together before this returns. */
 export async function upload(
   { database, hooks, clock }: Server,
@@ -15,16 +22,21 @@ export async function upload(
   rows: unknown[],
 ): Promise<Receipt> {
   const now = clock.now();
+  const readTime = isoReader();
+  let group: Group | undefined;
   const rejected: Receipt['rejected'] = [];
-  const bySensor = new Map<string, { samples: Sample[]; indexes: number[] }>();
+  const bySensor = new Map<string, Group>();
   rows.forEach((row, index) => {
-    const checked = checkRow(row, now);
+    const checked = checkRow(row, now, readTime);
     if (typeof checked === 'string') {
       rejected.push({ index, reason: checked });
       return;
     }
-    const group = bySensor.get(checked.sensorId) ?? { samples: [], indexes: [] };
-    bySensor.set(checked.sensorId, group);
+    const { sensorId } = checked;
+    if (group?.sensorId !== sensorId) {
+      group = bySensor.get(sensorId) ?? { sensorId, samples: [], indexes: [] };
+      bySensor.set(sensorId, group);
+    }
     group.samples.push(checked);
     group.indexes.push(index);
   });

@@ -1,6 +1,6 @@
 import type { Summary } from '@sensor-companion/core/series';
 import { DAY, HOUR, type TimeRange } from '@sensor-companion/core/time';
-import { putRows, rowsAt, rowsBetween } from '../readings/historyRows';
+import { putRows, rowsAt, rowsBetween, type PackedRow } from '../readings/historyRows';
 import { SLOT_MS } from '../readings/slots';
 import { fromThousandths, toThousandths, type Track } from '../readings/track';
 
@@ -55,8 +55,8 @@ function pack(block: number, summaries: Summary[]): Buffer {
   return bytes;
 }
 
-function unpack(block: number, bytes: Buffer): Summary[] {
-  const start = startOf(block);
+export function unpackBlock({ position, content: bytes }: PackedRow): Summary[] {
+  const start = startOf(position);
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const summaries: Summary[] = [];
   for (let offset = 0; offset < bytes.length; offset += SUMMARY_BYTES) {
@@ -78,14 +78,14 @@ function unpack(block: number, bytes: Buffer): Summary[] {
 
 export async function readBlocks(track: Track, ids: number[]): Promise<Blocks> {
   const rows = await rowsAt(track, 'rollups', ids);
-  return new Map(rows.map(({ position, content }) => [position, unpack(position, content)]));
+  return new Map(rows.map(row => [row.position, unpackBlock(row)]));
 }
 
 /** The summaries of a tier's blocks that touch the range, oldest first. */
 export async function readTier(track: Track, tier: Tier, { from, to }: TimeRange) {
   const ids = { from: blockOf(tier, from), to: blockOf(tier, to - 1) + 1 };
   const rows = await rowsBetween(track, 'rollups', ids);
-  return rows.flatMap(({ position, content }) => unpack(position, content));
+  return ([] as Summary[]).concat(...rows.map(unpackBlock));
 }
 
 export const writeBlocks = (track: Track, blocks: Blocks) =>

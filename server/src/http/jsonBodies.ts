@@ -1,0 +1,33 @@
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from './errors';
+
+/** Several times what a full batch has. Eight MiB of `{},` would take 200 MB of memory to parse. */
+const MOST_VALUES = 300_000;
+
+function hasTooManyValues(json: string): boolean {
+  const starts = /[[{,]/g;
+  let values = 0;
+  while (json.length > MOST_VALUES && values <= MOST_VALUES && starts.test(json)) {
+    values += 1;
+  }
+  return values > MOST_VALUES;
+}
+
+/** Takes JSON alone. An empty body is none, since many clients name a type on every request. */
+export function acceptJsonBodies(app: FastifyInstance) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, json, done) => {
+      if (json === '') {
+        done(null, undefined);
+      } else if (hasTooManyValues(json)) {
+        done(new Refusal(413, 'tooLarge', `A request holds at most ${MOST_VALUES} values.`));
+      } else {
+        void parse(request, json, done);
+      }
+    },
+  );
+}
