@@ -3,7 +3,7 @@ import { hex } from '@scure/base';
 import { bytesLE } from '@sensor-companion/core/protocols';
 import { DAY, SECOND } from '@sensor-companion/core/time';
 import { expect, test } from 'vitest';
-import { historyOf } from '../../server/test/support/history';
+import { fetchAndDraw } from './support/drawnSeries';
 import { createSensorHome } from './support/sensorHome';
 
 const recording = new URL(
@@ -15,7 +15,7 @@ const recording = new URL(
 const advertisement = (packetId, celsius) =>
   `0201060916d2fc4000${hex.encode(bytesLE(packetId % 256, 1))}02${hex.encode(bytesLE(Math.round(celsius * 100), 2))}`;
 
-test('a recording of one reading every 5 s keeps its spike through link, driver, queue and server', async () => {
+test('a recording of one reading every 5 s keeps its spike through link, driver, queue and server, to the chart', async () => {
   const lines = readFileSync(recording, 'utf8').trim().split('\n').slice(1);
   const recorded = lines.map(line => Number(line.split('\t')[3]));
   expect([recorded.length, Math.max(...recorded)]).toEqual([4417, 56.56]);
@@ -37,7 +37,10 @@ test('a recording of one reading every 5 s keeps its spike through link, driver,
   expect(rows.length).toBeLessThan(minutes * 1.1);
 
   const now = home.clock.now();
-  const day = await historyOf(home.owner, sensor).series({ from: now - DAY, to: now, points: 300 });
-  expect(Math.max(...day.buckets.map(({ max }) => max))).toBe(56.56);
-  expect(Math.min(...day.buckets.map(({ min }) => min)) - Math.min(...recorded)).toBeLessThan(0.5);
+  const day = await fetchAndDraw(phone.runtime, sensor.id, { from: now - DAY, to: now });
+  expect(day.statistics.max).toBe(56.56);
+  expect(day.runs).toHaveLength(1);
+  expect(day.paths.band).toContain(' 56.6L');
+  expect(Math.max(...day.points.map(({ max }) => max))).toBe(56.56);
+  expect(Math.min(...day.points.map(({ min }) => min)) - Math.min(...recorded)).toBeLessThan(0.5);
 });

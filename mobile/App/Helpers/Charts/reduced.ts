@@ -107,7 +107,10 @@ export function patchedSeries(
 
   function add(part: Series) {
     buckets = buckets.concat(spanning(part).filter(bucket => isFree(heardIn(bucket))));
-    gaps = gaps.concat(part.gaps.filter(isFree));
+    // Gaps that its edges cut are found again below, between the buckets.
+    gaps = gaps.concat(
+      part.gaps.filter(gap => gap.from > part.from && gap.to < part.to && isFree(gap)),
+    );
     // A cached series says nothing of the time after its last reading.
     covered.push({ from: part.from, to: (part.buckets.at(-1)?.lastAt ?? part.from - 1) + 1 });
   }
