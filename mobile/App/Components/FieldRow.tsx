@@ -45,6 +45,7 @@ const useStyles = themedStyles(palette => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.s,
   },
   title: { flexGrow: 1, flexShrink: 1 },

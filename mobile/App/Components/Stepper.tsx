@@ -1,5 +1,5 @@
 import { TextInput, View } from 'react-native';
-import { corner, size, space, themedStyles, typeScale, usePalette, useTextScale } from '../Theme';
+import { corner, size, themedStyles, typeScale, usePalette, useTextScale } from '../Theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { signedKeypad } from './signedKeypad';
@@ -68,13 +68,14 @@ const useStyles = themedStyles(palette => ({
     borderRadius: corner.control,
     backgroundColor: palette.well,
   },
-  unit: { paddingLeft: space.xs },
+  unit: { paddingLeft: 2 },
   invalid: { outlineWidth: 1, outlineStyle: 'solid', outlineColor: palette.bad },
   input: {
     fontFamily,
     fontSize,
     minHeight: size.touch,
-    padding: 0,
+    paddingVertical: 0,
+    paddingHorizontal: 2,
     textAlign: 'right',
     color: palette.text,
     outlineColor: palette.accentLine,

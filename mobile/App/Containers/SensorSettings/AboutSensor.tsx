@@ -1,4 +1,5 @@
 import type { Sensor } from '@sensor-companion/core/model';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../Components/AppText';
 import { FieldRow } from '../../Components/FieldRow';
 import { useWording } from '../SensorPanels/useWording';
@@ -21,10 +22,12 @@ export function AboutSensor({ sensor, rssi }: { sensor: Sensor; rssi?: number | 
       key={fact}
       title={t(`settings.about.${fact}`)}
       control={
-        <AppText selectable variant="small" tone="muted">
+        <AppText selectable variant="small" tone="muted" style={styles.value}>
           {value ?? t('settings.about.unknown')}
         </AppText>
       }
     />
   ));
 }
+
+const styles = StyleSheet.create({ value: { flexShrink: 1 } });

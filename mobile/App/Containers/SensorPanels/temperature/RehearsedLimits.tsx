@@ -1,13 +1,13 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import { alertRuleOf } from '@sensor-companion/core/rules';
 import { temperatureRule } from '@sensor-companion/core/sensorTypes';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../Components/AppText';
 import { hasLimits } from '../../../Stores/Series';
 import { useRehearsal } from '../../../Stores/Settings';
 import { space, themedStyles } from '../../../Theme';
+import { useLastValid } from '../../SettingsFields/useLastValid';
 import type { SettingsFieldsProps } from '../SensorPanel';
 import { LimitFields } from './LimitFields';
 import { TemperaturePreview } from './TemperatureChart';
@@ -15,14 +15,9 @@ import { TemperaturePreview } from './TemperatureChart';
 function LastWeek({ sensor, settings, errors }: SettingsFieldsProps & { sensor: Sensor }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  // While a number is half typed, the last whole one stays on the chart.
-  const [shown, setShown] = useState(settings);
-  const isValid = Object.keys(errors).every(field => field === 'name');
-  if (isValid && JSON.stringify(shown) !== JSON.stringify(settings)) {
-    setShown(settings);
-  }
-  const rule = alertRuleOf(shown, temperatureRule);
-  const { calibrationOffset, unit } = shown;
+  const { valid, isStale } = useLastValid({ settings, errors });
+  const rule = alertRuleOf(valid, temperatureRule);
+  const { calibrationOffset, unit } = valid;
   const draft = { calibrationOffset, rules: [rule] };
   const watches = rule.enabled && hasLimits(rule);
   const { result, failed, current } = useRehearsal(sensor.id, rule.event, watches ? draft : null);
@@ -41,7 +36,7 @@ function LastWeek({ sensor, settings, errors }: SettingsFieldsProps & { sensor: 
   return watches ? (
     <View style={styles.week}>
       <TemperaturePreview sensor={{ ...sensor, calibrationOffset, unit }} limits={rule} />
-      <AppText aria-live="polite" variant="small" tone={current && isValid ? 'text' : 'muted'}>
+      <AppText aria-live="polite" variant="small" tone={current && !isStale ? 'text' : 'muted'}>
         {verdict()}
       </AppText>
     </View>
