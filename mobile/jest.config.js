@@ -12,8 +12,6 @@ const untranspiled = [
   'react-redux',
   'immer',
   'uuid',
-  'd3-',
-  'internmap',
   'standard-navigation',
 ];
 

@@ -22,8 +22,9 @@ export function timeWords(format: AppFormat, now: number) {
 
   return {
     day,
-    /** Named after the day on which it ends. */
-    night: ({ from, to }: TimeRange): string => `${day(to)}, ${time(from)}–${time(to)}`,
+    /** Tue 5 Jan, 23:15 – Wed 06:30. */
+    night: ({ from, to }: TimeRange): string =>
+      `${day(from)}, ${time(from)}${isSameDay(from, to) ? `–${time(to)}` : ` – ${format.date(to, 'weekdayTime')}`}`,
     days: ({ from, to }: TimeRange): string => days(from, to - 1),
     moment: (at: number): string => `${day(at)}, ${time(at)}`,
     exactMoment: (at: number): string =>

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Plot } from '../../Helpers/Charts/plot';
 import { useFormat } from '../../Localization/FormatContext';
 import { timeWords } from '../../Localization/timeWords';
-import { space, usePalette } from '../../Theme';
+import { space, usePalette, useTextScale } from '../../Theme';
 import { AppText } from '../AppText';
 import { ChartAction } from './ChartAction';
 import { lineHeightOf, useLabelSize } from './ChartLabel';
@@ -17,6 +17,12 @@ const HEADER_HEIGHT = 52;
 /** On a tablet the plot grows with its width, up to this many times. */
 const MOST_GROWTH = 1.4;
 const PHONE_WIDTH = 480;
+/** On a phone held sideways it shrinks, to leave this much for the bars and headings. */
+const AROUND_PLOT = 245;
+const LEAST_HEIGHT = 150;
+const NOTICE_HEIGHT = 88;
+/** From here on, a button beside the heading would break its words. */
+const LARGE_TEXT = 1.3;
 
 interface Props extends ChartProps {
   /** Of the plot, on a phone. */
@@ -40,9 +46,21 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
   const labelHeight = lineHeightOf(useLabelSize()) + space.xs;
   const [width, setWidth] = useState(0);
   const [heading, setHeading] = useState({ width: 0, height: HEADER_HEIGHT });
-  const height = Math.round(chart.height * Math.max(1, Math.min(width / PHONE_WIDTH, MOST_GROWTH)));
   const span = words.span(view.range);
   const isEmpty = emptyText !== undefined;
+  const textScale = useTextScale();
+  const isTextLarge = textScale > LARGE_TEXT;
+  const grown = Math.min(
+    chart.height * Math.max(1, width / PHONE_WIDTH),
+    chart.height * MOST_GROWTH,
+    Math.max(useWindowDimensions().height - AROUND_PLOT, Math.min(chart.height, LEAST_HEIGHT)),
+  );
+  const height = Math.round(Math.max(grown, isEmpty ? NOTICE_HEIGHT * textScale : 0));
+  const action = view.zoomed ? (
+    <ChartAction label={t('charts.resetZoom')} onPress={view.reset} />
+  ) : (
+    chart.action
+  );
   const finding = load.state === 'ready' || !isEmpty ? (emptyText ?? chart.summary) : '';
 
   return (
@@ -57,11 +75,7 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
         {load.state === 'loading' && !isEmpty && (
           <ActivityIndicator aria-label={t('common.loading')} color={accentLine} />
         )}
-        {view.zoomed ? (
-          <ChartAction label={t('charts.resetZoom')} onPress={view.reset} />
-        ) : (
-          chart.action
-        )}
+        {!isTextLarge && action}
       </View>
       <View style={{ height: height + labelHeight }}>
         {width > 0 && (
@@ -76,6 +90,7 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
         {isEmpty && <ChartNotice load={load} emptyText={emptyText} height={height} />}
       </View>
       {!isEmpty && <IncompleteNote load={load} />}
+      {isTextLarge && action && <View style={styles.actionBelow}>{action}</View>}
       {legend && <Legend entries={legend} />}
       {chart.children}
     </View>
@@ -83,6 +98,7 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
 }
 
 const styles = StyleSheet.create({
+  actionBelow: { alignItems: 'center' },
   header: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: space.s },
   heading: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingBottom: space.s },
 });

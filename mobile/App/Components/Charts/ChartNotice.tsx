@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { corner, size, space, themedStyles, usePalette } from '../../Theme';
+import { corner, size, space, themedStyles, usePalette, useTextScale } from '../../Theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -32,6 +32,7 @@ export function ChartNotice({ load, emptyText, height }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accentLine } = usePalette();
+  const hasRoomForIcon = height >= ROOM_FOR_ICON * useTextScale();
   const { state } = load;
   return (
     <View style={[styles.notice, { height }]}>
@@ -39,7 +40,7 @@ export function ChartNotice({ load, emptyText, height }: Props) {
         <ActivityIndicator aria-label={t('common.loading')} color={accentLine} />
       ) : (
         <View role="status" style={styles.message}>
-          {height >= ROOM_FOR_ICON && <Icon name={icons[state]} size={size.rowIcon} tone="muted" />}
+          {hasRoomForIcon && <Icon name={icons[state]} size={size.rowIcon} tone="muted" />}
           <AppText centered variant="small" tone="muted">
             {state === 'ready' ? emptyText : t(`charts.nothing.${state}`)}
           </AppText>

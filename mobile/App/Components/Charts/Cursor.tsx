@@ -71,8 +71,7 @@ export function Cursor({ plot, gutter, readoutRoom, stops, summary, control, tou
   const readout = stops[index]?.read();
   const act = ({ nativeEvent: { actionName } }: AccessibilityActionEvent) => {
     if (actionName === 'zoomIn' || actionName === 'zoomOut') {
-      control.zoomBy(actionName === 'zoomIn' ? 4 : 1 / 4, pointerX.get() ?? plot.width / 2);
-      control.commit();
+      control.zoomAtOnce(actionName === 'zoomIn' ? 4 : 1 / 4);
     } else {
       control.step(actionName === 'increment' ? 1 : -1);
     }
@@ -109,6 +108,8 @@ export function Cursor({ plot, gutter, readoutRoom, stops, summary, control, tou
           ref={surface}
           accessible
           role="slider"
+          // TalkBack announces a new value only for this older form of the role.
+          accessibilityRole="adjustable"
           tabIndex={0}
           aria-label={summary}
           aria-valuemin={0}

@@ -31,6 +31,12 @@ export function Figures({ figures }: { figures: Figure[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingTop: space.s + space.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.m,
+    rowGap: space.s,
+    paddingTop: space.s + space.xs,
+  },
   figure: { flexGrow: 1, alignItems: 'center' },
 });

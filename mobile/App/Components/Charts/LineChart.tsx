@@ -108,7 +108,7 @@ export function LineChart(props: Props) {
     const shown = cut(trace);
     const others = comparisons.map(cut);
     const values = [shown, ...others].flatMap(each => valuesShown(each, range));
-    const axis = axisFor(values, quantity, height < 150 ? 4 : 6);
+    const axis = axisFor(values, quantity, height < 150 ? 4 : 7);
     const decimals = axis.ticks.every(Number.isInteger) ? 0 : 1;
     const { lowest, highest } = extremesOf(shown.points, range) ?? {};
     const { valueText, high, low } = quantity;
@@ -118,8 +118,8 @@ export function LineChart(props: Props) {
       trace: shown,
       comparisons: others,
       extremes: [
-        ...(highest && highest.max > highest.mean ? [{ at: highest.at, value: highest.max }] : []),
-        ...(lowest && lowest.min < lowest.mean ? [{ at: lowest.at, value: lowest.min }] : []),
+        ...(highest && highest.max > highest.mean ? [{ ...highest, value: highest.max }] : []),
+        ...(lowest && lowest.min < lowest.mean ? [{ ...lowest, value: lowest.min }] : []),
       ],
     };
     const gapCount = shown.gaps.filter(gap => overlaps(gap, range)).length;

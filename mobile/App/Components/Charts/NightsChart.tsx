@@ -15,8 +15,8 @@ const WIDEST_COLUMN = 30;
 /** Over a longer range a column has no room for its phases, and is drawn whole. */
 const LONGEST_PHASED = 70 * DAY;
 const WHOLE_LANE = 1;
-/** Deeper sleep is drawn wider, so that phases differ in more than colour. */
-const LANE_WIDTHS = [0.45, 0.8, 1];
+/** Waking is a notch, since its colour is about as light as that of light sleep. */
+const LANE_WIDTHS = [0.4, 1, 1];
 
 export interface NightColumn extends TimeRange {
   spans: LaneSpan[];

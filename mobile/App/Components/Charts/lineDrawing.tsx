@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { extentOf, type Plot } from '../../Helpers/Charts/plot';
-import { disc } from '../../Helpers/Charts/shapes';
+import { disc, point as place } from '../../Helpers/Charts/shapes';
 import { tracePaths, type Trace, type TracePoint } from '../../Helpers/Charts/trace';
 import type { ValueAxis } from '../../Helpers/Charts/valueAxis';
 import { nearestIndex } from '../../Helpers/Charts/zoom';
@@ -38,7 +38,7 @@ export interface LineScene {
   low?: Limit;
   axis: ValueAxis;
   /** Points of the highest and the lowest reading. */
-  extremes: { at: number; value: number }[];
+  extremes: { at: number; mean: number; value: number }[];
   now: number;
   valueText(value: number): string;
   palette: Palette;
@@ -46,6 +46,7 @@ export interface LineScene {
   t: TFunction;
 }
 
+const RING = 2.5;
 /** The last point is marked as the current value for this long. */
 const CURRENT_MS = 5 * 60_000;
 
@@ -128,7 +129,13 @@ export function drawLines(plot: Plot, scene: LineScene): Drawing {
 
   const last = trace.points.at(-1);
   const current = last && scene.now - last.lastAt < CURRENT_MS && last.lastAt < plot.range.to;
-  const rings = scene.extremes.map(({ at, value }) => disc(plot.x(at), yOf(value), 2.5)).join('');
+  // A stem ties each ring to the line, since the band is faint where a spike is narrow.
+  const rings = scene.extremes
+    .map(({ at, mean, value }) => {
+      const [x, y] = [plot.x(at), yOf(value)];
+      return `M${place(x, yOf(mean))}L${place(x, y + RING * Math.sign(value - mean))}${disc(x, y, RING)}`;
+    })
+    .join('');
 
   const marks = (
     <>

@@ -51,6 +51,10 @@ export function useChartControl(view: ChartView, plot: Plot, stopXs: number[]) {
           wanted.set(null);
         }
       },
+      // On a phone, a shared value that was just set outside a worklet still reads as before.
+      zoomAtOnce: (scale: number) =>
+        view.show(zoomed(range, scale, (pointerX.get() ?? width / 2) / width, bounds)),
+      panAtOnce: (share: number) => view.show(panned(range, share, bounds)),
       reset() {
         pointerX.set(null);
         view.reset();

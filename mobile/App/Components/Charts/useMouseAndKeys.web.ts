@@ -7,16 +7,11 @@ const WHEEL_POINTS_PER_DOUBLING = 240;
 /** A trackpad's pinch arrives as a wheel with Ctrl held, in much smaller steps. */
 const PINCH_POINTS_PER_DOUBLING = 70;
 
-function actOnKey({ key, shiftKey }: KeyboardEvent, control: ChartControl, width: number) {
-  const x = control.pointerX.get() ?? width / 2;
-  const moved = (move: () => void) => () => {
-    move();
-    control.commit();
-  };
-  const sideways = (direction: number) =>
-    shiftKey ? moved(() => control.panBy((-direction * width) / 4)) : () => control.step(direction);
-  const zoomIn = moved(() => control.zoomBy(2, x));
-  const zoomOut = moved(() => control.zoomBy(0.5, x));
+function actOnKey({ key, shiftKey }: KeyboardEvent, control: ChartControl) {
+  const sideways = (direction: number) => () =>
+    shiftKey ? control.panAtOnce(direction / 4) : control.step(direction);
+  const zoomIn = () => control.zoomAtOnce(2);
+  const zoomOut = () => control.zoomAtOnce(1 / 2);
   const actions: Record<string, () => void> = {
     ArrowLeft: sideways(-1),
     ArrowRight: sideways(1),
@@ -76,7 +71,7 @@ export function useMouseAndKeys(control: ChartControl) {
     };
     const press = (event: KeyboardEvent) => {
       const isShortcut = event.ctrlKey || event.metaKey || event.altKey;
-      if (!isShortcut && actOnKey(event, latest(), element.clientWidth)) {
+      if (!isShortcut && actOnKey(event, latest())) {
         event.preventDefault();
       }
     };

@@ -1,11 +1,12 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '../../Components/ActionButton';
 import { Fold } from '../../Components/Fold';
 import { Page } from '../../Components/Page';
 import { useSensor } from '../../Stores/Sensors';
+import { space } from '../../Theme';
 import { BatteryChart } from '../Charts/BatteryChart';
 import { useExportFlow } from '../Export/useExportFlow';
 import type { ScreenProps } from '../Root/routes';
@@ -15,6 +16,9 @@ import { EventList } from './EventList';
 import { RangePicker } from './RangePicker';
 import { useHistoryRange } from './useHistoryRange';
 
+/** A window this low is a phone held sideways, where a pinned button would hide the chart. */
+const SIDEWAYS_HEIGHT = 500;
+
 function SensorHistory({ sensor, onBack }: { sensor: Sensor; onBack(): void }) {
   const { t } = useTranslation();
   const history = useHistoryRange(sensor);
@@ -23,10 +27,16 @@ function SensorHistory({ sensor, onBack }: { sensor: Sensor; onBack(): void }) {
   const { view, period, covered } = history;
   const { HistoryChart } = panelOf(sensor.type);
 
+  const isSideways = useWindowDimensions().height < SIDEWAYS_HEIGHT;
+  const exportButton = (
+    <ActionButton label={t('history.export.action')} onPress={() => exporting.start(covered)} />
+  );
+
   const header = (
     <View>
-      <RangePicker history={history} />
+      <RangePicker history={history} inOneRow={isSideways} />
       <HistoryChart {...{ sensor, view, period }} />
+      {isSideways && <View style={styles.export}>{exportButton}</View>}
       {HistoryChart !== BatteryChart && (
         <Fold title={t('charts.battery')} open={showsBattery} onToggle={setShowsBattery}>
           {showsBattery && <BatteryChart sensor={sensor} view={view} />}
@@ -40,9 +50,7 @@ function SensorHistory({ sensor, onBack }: { sensor: Sensor; onBack(): void }) {
       ownsScrolling
       title={t('history.title')}
       onBack={onBack}
-      footer={
-        <ActionButton label={t('history.export.action')} onPress={() => exporting.start(covered)} />
-      }
+      footer={!isSideways && exportButton}
     >
       <EventList sensor={sensor} range={covered} header={header} onPick={history.showEvent} />
       {exporting.dialog}
@@ -59,3 +67,5 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>) {
     <SensorGone />
   );
 }
+
+const styles = StyleSheet.create({ export: { paddingTop: space.m } });

@@ -12,7 +12,7 @@ import { size, space } from '../../Theme';
 import { CustomRangeDialog } from './CustomRangeDialog';
 import type { HistoryRange } from './useHistoryRange';
 
-export function RangePicker({ history }: { history: HistoryRange }) {
+export function RangePicker({ history, inOneRow }: { history: HistoryRange; inOneRow: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [choosingDates, setChoosingDates] = useState(false);
@@ -29,14 +29,16 @@ export function RangePicker({ history }: { history: HistoryRange }) {
   }
 
   return (
-    <View style={styles.picker}>
-      <Segments
-        label={t('history.range')}
-        options={periodUnits.map(value => ({ value, label: t(`history.unit.${value}`) }))}
-        value={unit}
-        onChange={next => (next === 'custom' ? setChoosingDates(true) : history.pickUnit(next))}
-      />
-      <View style={styles.stepper}>
+    <View style={inOneRow ? styles.row : styles.picker}>
+      <View style={inOneRow && styles.half}>
+        <Segments
+          label={t('history.range')}
+          options={periodUnits.map(value => ({ value, label: t(`history.unit.${value}`) }))}
+          value={unit}
+          onChange={next => (next === 'custom' ? setChoosingDates(true) : history.pickUnit(next))}
+        />
+      </View>
+      <View style={[styles.stepper, inOneRow && styles.half]}>
         <IconButton
           icon="chevron-left"
           label={t(`history.previous.${unit}`)}
@@ -74,6 +76,8 @@ export function RangePicker({ history }: { history: HistoryRange }) {
 
 const styles = StyleSheet.create({
   picker: { width: '100%', maxWidth: size.formWidth, alignSelf: 'center', gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  half: { flex: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   heading: { flex: 1, minHeight: size.touch, justifyContent: 'center' },
 });

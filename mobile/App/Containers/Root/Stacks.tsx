@@ -15,7 +15,8 @@ import { SignInScreen } from '../SignIn/SignInScreen';
 import type { Routes } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
-const screenOptions = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back, which would take a chart's drag. The edge still does.
+const screenOptions = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function SignedOutStack() {
   return (

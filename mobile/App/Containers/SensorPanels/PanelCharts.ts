@@ -18,7 +18,7 @@ export interface HistoryChartProps extends PanelChartProps {
 
 /** How one type of sensor shows its past. */
 export interface PanelCharts {
-  /** The last 24 hours. */
+  /** The last 24 hours, for most types. */
   DashboardChart: ComponentType<{ sensor: Sensor }>;
   HistoryChart: ComponentType<HistoryChartProps>;
   /** Where a period's chart is better moved, as a night is that starts the evening before. */

@@ -11,9 +11,6 @@ export interface Plot {
   y(share: number): number;
 }
 
-/** Keeps strokes and dots at the ends of the value axis whole. */
-const INSET = 6;
-
 export function createPlot(
   range: TimeRange,
   width: number,
@@ -21,13 +18,15 @@ export function createPlot(
   fontSize: number,
 ): Plot {
   const pointsPerMs = width / (range.to - range.from);
+  // Keeps dots and labels at the ends of the value axis whole.
+  const inset = fontSize / 2;
   return {
     range,
     width,
     height,
     fontSize,
     x: at => (at - range.from) * pointsPerMs,
-    y: share => height - INSET - share * (height - 2 * INSET),
+    y: share => height - inset - share * (height - 2 * inset),
   };
 }
 

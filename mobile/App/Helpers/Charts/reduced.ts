@@ -26,10 +26,10 @@ export interface Reduced extends Pick<
 }
 
 /**
- * Up to a day or two, about a bucket for each point of a phone's width. Longer ranges get fewer, so
+ * Up to a day or two, about a bucket for each point of a phone's width. Longer ranges get half, so
  * that a fridge's cycling becomes the band and does not blacken the line.
  */
-export const linePoints = ({ from, to }: TimeRange): number => (to - from <= 2 * DAY ? 360 : 130);
+export const linePoints = ({ from, to }: TimeRange): number => (to - from <= 2 * DAY ? 360 : 190);
 
 // Written out field by field: with no JIT, a spread here costs a tenth of the chart's mount.
 function spanning({ buckets, stepMs, timeZone, from, to }: Series): SpanningBucket[] {

@@ -17,21 +17,27 @@ interface AxisOptions {
   minSpan: number;
 }
 
-/** An axis that holds `low` to `high` and ends on round values. */
+/**
+ * An axis that holds `low` to `high`, labelled at round values. It ends on a half step: close to the
+ * data, and yet unmoved by most new readings.
+ */
 export function valueAxis(low: number, high: number, { steps, minSpan }: AxisOptions): ValueAxis {
   const margin = Math.max(0, minSpan - (high - low)) / 2;
   const step = roundStep((high - low + 2 * margin) / steps);
-  const first = Math.floor((low - margin) / step + 1e-9);
-  const last = Math.ceil((high + margin) / step - 1e-9);
+  const foot = Math.floor((2 * (low - margin)) / step + 1e-9) / 2;
+  const top = Math.ceil((2 * (high + margin)) / step - 1e-9) / 2;
   // Rounding removes binary error, and adding zero removes −0.
   const valueAt = (index: number) => Math.round(index * step * 1e6) / 1e6 + 0;
+  const first = Math.ceil(foot);
   return {
-    min: valueAt(first),
-    max: valueAt(last),
-    ticks: Array.from({ length: last - first + 1 }, (_, index) => valueAt(first + index)),
+    min: valueAt(foot),
+    max: valueAt(top),
+    ticks: Array.from({ length: Math.floor(top) - first + 1 }, (_, index) =>
+      valueAt(first + index),
+    ),
   };
 }
 
 /** Whole numbers from zero. */
 export const countAxis = (highest: number): ValueAxis =>
-  valueAxis(0, Math.max(highest, 3), { steps: 3, minSpan: 0 });
+  valueAxis(0, Math.max(highest, 3), { steps: 4, minSpan: 0 });

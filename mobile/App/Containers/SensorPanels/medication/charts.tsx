@@ -1,19 +1,22 @@
 import { doseRecords, type Dose } from '@sensor-companion/core/sensorTypes';
 import { bucketFinder, gridFor } from '@sensor-companion/core/series';
 import { DAY, type TimeRange } from '@sensor-companion/core/time';
+import { subDays } from 'date-fns';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart, type Bars, type Column } from '../../../Components/Charts/BarChart';
 import { DoseGrid, type DoseMark, type DoseOutcome } from '../../../Components/Charts/DoseGrid';
 import { Figures, spoken } from '../../../Components/Charts/Figures';
+import { useChartView } from '../../../Components/Charts/useChartView';
+import { customPeriod, periodAround } from '../../../Helpers/Charts/periods';
 import type { AppFormat } from '../../../Localization/appFormat';
 import { useFormat } from '../../../Localization/FormatContext';
 import { timeWords } from '../../../Localization/timeWords';
 import { useRecordsAround } from '../../../Stores/Records';
 import { usePalette } from '../../../Theme';
 import type { HistoryEvent, UseEvents } from '../../Charts/events';
-import { onDashboard } from '../../Charts/onDashboard';
+import { useMinute } from '../../Charts/useRecentView';
 import type { PanelChartProps, PanelCharts } from '../PanelCharts';
 import { useWording } from '../useWording';
 
@@ -104,6 +107,16 @@ function DoseChart({ sensor, view, caption }: PanelChartProps) {
   );
 }
 
+/** Today's doses are listed under it, so the Dashboard's grid shows the days before too. */
+function LastWeek({ sensor }: Pick<PanelChartProps, 'sensor'>) {
+  const { t } = useTranslation();
+  const now = useMinute();
+  const today = periodAround('day', now).from;
+  const week = useMemo(() => customPeriod(subDays(today, 6).getTime(), today), [today]);
+  const view = useChartView(week, week, now);
+  return <DoseChart sensor={sensor} view={view} caption={t('charts.lastWeek')} />;
+}
+
 const useEvents: UseEvents = (sensor, range) => {
   const { t, format, now } = useWording();
   const { records, load } = useRecordsAround(sensor, doseRecords, range);
@@ -124,7 +137,7 @@ const useEvents: UseEvents = (sensor, range) => {
 };
 
 export const medicationCharts: PanelCharts = {
-  DashboardChart: onDashboard(DoseChart),
+  DashboardChart: LastWeek,
   HistoryChart: DoseChart,
   useEvents,
 };

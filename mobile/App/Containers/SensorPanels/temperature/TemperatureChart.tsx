@@ -8,7 +8,7 @@ import { useRecentView } from '../../Charts/useRecentView';
 import type { PanelChartProps } from '../PanelCharts';
 import { TemperaturePlot } from './TemperaturePlot';
 
-type Extras = Pick<ComponentProps<typeof TemperaturePlot>, 'comparisons' | 'action'>;
+type Extras = Pick<ComponentProps<typeof TemperaturePlot>, 'comparisons' | 'action' | 'height'>;
 
 export const limitsOf = ({ rules }: Sensor): Limits | undefined =>
   rules.find(rule => rule.event === temperatureRule.event && rule.enabled);
@@ -37,6 +37,7 @@ export function TemperaturePreview({ sensor, limits }: PreviewProps) {
   return (
     <TemperaturePlot
       preview
+      height={120}
       {...{ sensor, view, series, load, limits }}
       caption={t('charts.lastWeek')}
     />

@@ -56,6 +56,7 @@ export function TemperatureHistory({ sensor, view, period }: HistoryChartProps) 
     <>
       <TemperatureChart
         {...{ sensor, view, comparisons }}
+        height={270}
         action={
           <ChartAction label={label} active={chosen.length > 0} onPress={() => setChoosing(true)} />
         }

@@ -22,10 +22,19 @@ interface Props extends Omit<ChartProps, 'title'> {
   comparisons?: Comparison[];
   /** Small, without figures, and with its limits always on the axis. */
   preview?: boolean;
+  height?: number;
 }
 
 /** The temperature chart, given its data. */
-export function TemperaturePlot({ sensor, series, limits, outside, preview, ...chart }: Props) {
+export function TemperaturePlot({
+  sensor,
+  series,
+  limits,
+  outside,
+  preview,
+  height = 200,
+  ...chart
+}: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const unit = format.unitOf(sensor);
@@ -86,7 +95,7 @@ export function TemperaturePlot({ sensor, series, limits, outside, preview, ...c
       title={t('charts.temperature')}
       caption={chart.caption ?? (statistics ? detail : undefined)}
       name={sensor.name}
-      height={preview ? 120 : 200}
+      height={height}
       findings={spoken([figure('mean'), ...timeOutside])}
     >
       {!preview && <Figures figures={figures} />}
