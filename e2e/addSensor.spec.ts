@@ -1,5 +1,4 @@
 import { listSensors } from '@sensor-companion/core/api';
-import { SIMULATED_KEY } from '../mobile/App/Services/Simulator/models';
 import { simulatorOf } from './support/simulator';
 import { expect, expectAccessible, openApp, test } from './support/test';
 
@@ -14,7 +13,7 @@ async function openHome(page, server) {
     button,
     simulator: simulatorOf(page),
     tap: name => button(name).click(),
-    expectHeading: name => expect(app.getByRole('heading', { name })).toBeVisible(),
+    expectHeading: name => expect(app.getByRole('heading', { name, exact: true })).toBeVisible(),
   };
 }
 
@@ -86,14 +85,14 @@ test('an encrypted sensor takes three taps and its key, which is checked', async
   server,
 }) => {
   const { app, simulator, button, tap } = await openHome(page, server);
-  await simulator.add({ model: 'encrypted' });
+  const { key } = await (await simulator.add({ model: 'encrypted' })).state();
   await tap('Add');
   await tap(/C790, Needs a key/);
   await app.getByLabel('Encryption key').fill('0'.repeat(32));
   await tap('Continue');
   await expect(app.getByText(/That key doesn't open this sensor/)).toBeVisible();
   await expectAccessible(page);
-  await app.getByLabel('Encryption key').fill(SIMULATED_KEY.toUpperCase());
+  await app.getByLabel('Encryption key').fill(key.toUpperCase());
   await tap('Continue');
   await tap('Save');
   await expect(button('History')).toBeVisible();
@@ -110,11 +109,11 @@ test('a door sensor can be made a pill box, and its name is kept distinct', asyn
   server,
   owner,
 }) => {
-  const { app, simulator, button, tap, expectHeading } = await openHome(page, server);
+  const { app, simulator, tap, expectHeading } = await openHome(page, server);
   await simulator.addOwned(owner, { model: 'xiaomi' }, { name: 'Pill box' });
   const door = await simulator.add({ model: 'shellyDoor' });
   await tap('Add');
-  await expect(button(/Pill box, .*Already added/)).toBeVisible();
+  await expect(app.getByRole('group', { name: /Pill box, .*Already added/ })).toBeVisible();
   await door.openLid();
   await tap(/D52A/);
   await expect(app.getByRole('radio', { name: 'Motion guard' })).toBeChecked();
@@ -238,4 +237,38 @@ test('P1: no row moves while others arrive, light up, or the search ends', async
   await tag.move();
   await expect(app.getByText('Search finished')).toBeVisible({ timeout: 40_000 });
   expect(await places()).toEqual(before);
+});
+
+test('P6: a sensor that was reset says how to forget it, and pairs again', async ({
+  page,
+  server,
+}) => {
+  const { app, simulator, button, tap } = await openHome(page, server);
+  const sensor = await simulator.add({ model: 'familyButton' });
+  await tap('Add');
+  await tap(/4D43/);
+  await tap('Save');
+  await expect(button('History')).toBeVisible();
+  await expect.poll(async () => (await sensor.state()).ownerKey).not.toBeNull();
+  await sensor.reset();
+  await expect(app.getByText(/open the sensor and choose Forget/)).toBeVisible();
+  await tap('Pair again');
+  await expect.poll(async () => (await sensor.state()).ownerKey).not.toBeNull();
+  await expect(button('Pair again')).toBeHidden();
+});
+
+test('in a crowd, the sensor that was pressed can be picked without scrolling to it', async ({
+  page,
+  server,
+}) => {
+  const { app, simulator, button, tap } = await openHome(page, server);
+  await simulator.setCrowd(true);
+  const mine = await simulator.add({ model: 'shellyButton' });
+  await tap('Add');
+  await button(/signal$/)
+    .nth(9)
+    .waitFor();
+  await mine.press();
+  await tap('Pick Shelly BLU Button 3C21');
+  await expect(app.getByLabel('Name', { exact: true })).toHaveValue('Button');
 });

@@ -1,3 +1,4 @@
+export * from './largeText';
 export * from './measures';
 export * from './palettes';
 export { useTextScale } from './textScale';

@@ -47,7 +47,8 @@ export async function createSensorHome({ seed = 1 } = {}) {
       device,
       radio,
       readings: [],
-      contactChanges: [],
+      /** When each loss of contact happened. */
+      losses: new Set(),
       status: sensor => collector.statuses.get()[sensor.id],
       startFlow: () => createPairingFlow({ ...runtime, sensors, collector }),
       /** The row of a simulated device, once it has been heard. */
@@ -73,7 +74,9 @@ export async function createSensorHome({ seed = 1 } = {}) {
       },
     };
     household.readings.subscribe(reading => phone.readings.push(reading));
-    collector.contactChanges.subscribe(change => phone.contactChanges.push(change));
+    collector.statuses.subscribe(all =>
+      Object.values(all).forEach(({ lostAt }) => lostAt !== null && phone.losses.add(lostAt)),
+    );
     return phone;
   }
 

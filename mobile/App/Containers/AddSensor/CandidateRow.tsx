@@ -7,7 +7,7 @@ import { Icon } from '../../Components/Icon';
 import { Tappable } from '../../Components/Tappable';
 import { useFormat } from '../../Localization/FormatContext';
 import type { Candidate, Strength } from '../../Services/Pairing/candidates';
-import { size, useTextScale } from '../../Theme';
+import { size, useIsTextLarge } from '../../Theme';
 import { useStyles } from './styles';
 
 const signalIcons: Record<Strength, string> = {
@@ -16,7 +16,6 @@ const signalIcons: Record<Strength, string> = {
   weak: 'signal-cellular-1',
 };
 const UNCALIBRATED = { unit: null, calibrationOffset: 0 };
-const LARGE_TEXT = 1.3;
 
 interface Props {
   candidate: Candidate;
@@ -30,7 +29,7 @@ export const CandidateRow = memo(({ candidate, onPick }: Props) => {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
-  const isLarge = useTextScale() > LARGE_TEXT;
+  const isLarge = useIsTextLarge();
   const isAdded = addedAs !== null && !locked;
   const title = addedAs ?? format.typeName(type);
   const note =
@@ -55,12 +54,8 @@ export const CandidateRow = memo(({ candidate, onPick }: Props) => {
     </View>
   );
 
-  return (
-    <Tappable
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => onPick(key)}
-      style={[styles.candidate, lit && styles.lit]}
-    >
+  const content = (
+    <>
       <Icon name={sensorTypeOf(type).icon} size={size.rowIcon} tone={isAdded ? 'muted' : 'text'} />
       <View style={styles.fill}>
         <View style={styles.line}>
@@ -70,9 +65,11 @@ export const CandidateRow = memo(({ candidate, onPick }: Props) => {
           {!isLarge && badge}
         </View>
         <View style={styles.detail}>
-          <AppText variant="small" tone={noteTone} numberOfLines={1} style={styles.shrinks}>
-            {model}
-          </AppText>
+          {!isAdded && (
+            <AppText variant="small" tone={noteTone} numberOfLines={1} style={styles.shrinks}>
+              {model}
+            </AppText>
+          )}
           <AppText variant="small" tone={noteTone}>
             {note && !isLarge ? `${suffix} · ${note}` : suffix}
           </AppText>
@@ -94,6 +91,19 @@ export const CandidateRow = memo(({ candidate, onPick }: Props) => {
           </AppText>
         )}
       </View>
+    </>
+  );
+  const row = {
+    'aria-label': spoken.filter(Boolean).join(', '),
+    style: [styles.candidate, lit && styles.lit],
+  };
+  return isAdded ? (
+    <View accessible role="group" {...row}>
+      {content}
+    </View>
+  ) : (
+    <Tappable onPress={() => onPick(key)} {...row}>
+      {content}
     </Tappable>
   );
 });

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { ActionButton } from '../../Components/ActionButton';
@@ -6,6 +6,7 @@ import { AppText } from '../../Components/AppText';
 import { Notice } from '../../Components/Notice';
 import { useObservable } from '../../Helpers/useObservable';
 import type { Candidate } from '../../Services/Pairing/candidates';
+import { useIsTextLarge } from '../../Theme';
 import { CandidateRow } from './CandidateRow';
 import { WakeHelp } from './HelpStep';
 import { ObstacleStep } from './ObstacleStep';
@@ -17,6 +18,8 @@ interface Props extends StepProps<'searching' | 'searched'> {
   onHelp(): void;
 }
 
+const ROWS_IN_SIGHT = 4;
+
 const Hairline = () => <View style={useStyles().hairline} />;
 
 export function FindStep({ flow, state, onHelp }: Props) {
@@ -27,47 +30,64 @@ export function FindStep({ flow, state, onHelp }: Props) {
     ({ item }: { item: Candidate }) => <CandidateRow candidate={item} onPick={flow.pick} />,
     [flow],
   );
+  const isLarge = useIsTextLarge();
+  const [touched, setTouched] = useState<Candidate>();
+  const lit = rows.length > ROWS_IN_SIGHT && rows.find(row => row.lit && row.addedAs === null);
+  if (lit && lit.key !== touched?.key) {
+    setTouched(lit);
+  }
   const hasEnded = state.step === 'searched';
-  const retry = <ActionButton label={t('common.retry')} onPress={flow.retry} />;
+  const retry = { label: t('common.retry'), onPress: flow.retry };
 
   if (hasEnded && state.scanFailure === 'locationOff') {
     return <ObstacleStep obstacle="locationOff" onRetry={flow.retry} />;
   }
-  if (hasEnded && rows.length === 0) {
+  if (hasEnded && state.scanFailure && rows.length === 0) {
     return (
-      <StepPage part="find" footer={retry}>
-        {state.scanFailure ? (
-          <Notice
-            icon="bluetooth-off"
-            title={t('pairing.find.failedTitle')}
-            message={t('pairing.find.failedMessage')}
-          />
-        ) : (
-          <>
-            <AppText role="heading" aria-level={2} aria-live="polite" variant="heading" centered>
-              {t('pairing.find.nothing')}
-            </AppText>
-            <WakeHelp />
-          </>
-        )}
+      <StepPage part="find" footer={<ActionButton {...retry} />}>
+        <Notice
+          icon="bluetooth-off"
+          title={t('pairing.find.failedTitle')}
+          message={t('pairing.find.failedMessage')}
+        />
       </StepPage>
     );
   }
 
-  const found = hasEnded ? rows.filter(({ addedAs }) => addedAs === null).length : null;
-  // The list ends where it always did, so that no button takes the place of a row under a finger.
-  const footer = (
+  const found = hasEnded ? rows.filter(row => row.addedAs === null || row.locked).length : null;
+  // In a long list the row that lit up may be out of sight, and the list must not scroll by itself.
+  const shortcut = touched
+    ? {
+        label: t('pairing.find.pickTouched', { sensor: `${touched.model} ${touched.suffix}` }),
+        onPress: () => flow.pick(touched.key),
+      }
+    : { label: t('pairing.help.link'), onPress: onHelp };
+  // Side by side, so that no button takes the place of a row under a finger.
+  const links = (
     <View style={styles.links}>
-      <ActionButton look="link" label={t('pairing.help.link')} onPress={onHelp} />
-      {hasEnded && <ActionButton look="link" label={t('common.retry')} onPress={flow.retry} />}
+      <View style={styles.shrinks}>
+        <ActionButton look="link" {...shortcut} />
+      </View>
+      {hasEnded && <ActionButton look="link" {...retry} />}
+    </View>
+  );
+  const outro = (
+    <View style={styles.outro}>
+      {found === 0 && <WakeHelp />}
+      {found !== 0 && isLarge && (
+        <AppText variant="small" tone="muted" centered>
+          {t('pairing.find.instruction')}
+        </AppText>
+      )}
     </View>
   );
   return (
-    <StepPage part="find" ownsScrolling footer={footer}>
+    <StepPage part="find" ownsScrolling footer={found === 0 ? <ActionButton {...retry} /> : links}>
       <FlatList
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={<SearchHeader flow={flow} found={found} />}
+        ListFooterComponent={outro}
         ItemSeparatorComponent={Hairline}
         contentContainerStyle={styles.list}
         windowSize={5}

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { ActionButton } from '../../Components/ActionButton';
 import { AppText } from '../../Components/AppText';
 import { sensorMakes, WakePicture } from '../../Components/Pairing/WakePicture';
+import { useIsTextLarge } from '../../Theme';
 import { StepPage } from './StepPage';
 import { useStyles } from './styles';
 
 export function WakeHelp() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLarge = useIsTextLarge();
   return (
     <>
       <AppText variant="small" tone="muted" centered>
@@ -16,9 +18,9 @@ export function WakeHelp() {
       </AppText>
       {sensorMakes.map(make => (
         // Focusable, so that a keyboard can scroll through a page that has no controls.
-        <View key={make} focusable style={styles.help}>
+        <View key={make} focusable style={isLarge ? styles.stack : styles.help}>
           <WakePicture make={make} />
-          <View style={styles.helpText}>
+          <View style={!isLarge && styles.helpText}>
             <AppText role="heading" aria-level={3} variant="strong">
               {t(`pairing.help.makes.${make}.title`)}
             </AppText>

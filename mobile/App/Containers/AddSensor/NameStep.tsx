@@ -76,6 +76,16 @@ export function NameStep({ flow, state, draft, onEdit }: Props) {
         state={state}
         value={temperature === null ? null : format.sensorTemperature(temperature, settings)}
       />
+      {flow.twins().map(twin => (
+        <Banner
+          key={twin.id}
+          level="info"
+          icon="cellphone-link"
+          title={t('pairing.name.twin', { name: twin.name })}
+          detail={t('pairing.name.twinDetail')}
+          action={{ label: t('pairing.name.twinLink'), onPress: () => flow.linkTo(twin) }}
+        />
+      ))}
       <TextField
         label={t('pairing.name.label')}
         value={name}

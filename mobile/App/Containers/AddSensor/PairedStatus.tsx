@@ -14,26 +14,26 @@ export function PairedStatus({ state, value }: { state: StateAt<'naming'>; value
   const { model, suffix, firmware, batteryPct } = state.device;
   const isLost = state.contact === 'lost';
   const facts = [
+    `${model} ${suffix}`,
     firmware !== null && t('pairing.name.firmware', { firmware }),
     batteryPct !== null && t('pairing.name.battery', { level: format.number(batteryPct) }),
   ].filter(Boolean);
   return (
-    <View>
-      <View style={styles.status}>
-        <Icon
-          name={isLost ? 'signal-off' : 'check-circle'}
-          size={size.rowIcon}
-          tone={isLost ? 'muted' : 'good'}
-        />
-        <View style={styles.statusText}>
+    <View style={styles.status}>
+      <Icon
+        name={isLost ? 'signal-off' : 'check-circle'}
+        size={size.rowIcon}
+        tone={isLost ? 'muted' : 'good'}
+      />
+      <View style={styles.fill}>
+        <View style={styles.statusTitle}>
           <AppText aria-live="polite">{t(`pairing.name.${state.contact}`)}</AppText>
-          <AppText variant="caption" tone="muted">{`${model} ${suffix}`}</AppText>
+          {value !== null && <AppText variant="value">{value}</AppText>}
         </View>
-        {value !== null && <AppText variant="value">{value}</AppText>}
+        <AppText variant="caption" tone="muted">
+          {isLost ? t('pairing.name.lostHint') : facts.join(' · ')}
+        </AppText>
       </View>
-      <AppText variant="caption" tone="muted" style={styles.facts}>
-        {isLost ? t('pairing.name.lostHint') : facts.join(' · ')}
-      </AppText>
     </View>
   );
 }

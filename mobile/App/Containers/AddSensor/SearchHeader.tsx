@@ -7,6 +7,7 @@ import { Radar } from '../../Components/Pairing/Radar';
 import { useObservable } from '../../Helpers/useObservable';
 import type { PairingFlow } from '../../Services/Pairing/flow';
 import { useNow } from '../../Stores/useNow';
+import { useIsTextLarge } from '../../Theme';
 import { useStyles } from './styles';
 
 function Countdown({ flow }: { flow: PairingFlow }) {
@@ -26,21 +27,28 @@ export const SearchHeader = memo(({ flow, found }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [minHeight, setMinHeight] = useState(0);
+  // With large text the rows need the room.
+  const isLarge = useIsTextLarge();
+  const result = found ? t('pairing.find.found', { count: found }) : t('pairing.find.nothing');
   return (
     <View
       style={[styles.intro, { minHeight }]}
       onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
     >
-      <Radar icon="bluetooth" active={found === null} />
+      {!isLarge && <Radar icon="bluetooth" active={found === null} />}
       <AppText role="heading" aria-level={2} aria-live="polite" variant="heading" centered>
-        {found === null ? t('pairing.find.searching') : t('pairing.find.found', { count: found })}
+        {found === null ? t('pairing.find.searching') : result}
       </AppText>
-      <AppText variant="small" tone="muted" centered>
-        {t('pairing.find.instruction')}
-      </AppText>
-      <AppText variant="smallStrong" tone="muted" centered>
-        {found === null ? <Countdown flow={flow} /> : t('pairing.find.ended')}
-      </AppText>
+      {!isLarge && found !== 0 && (
+        <AppText variant="small" tone="muted" centered>
+          {t('pairing.find.instruction')}
+        </AppText>
+      )}
+      {found !== 0 && (
+        <AppText variant="smallStrong" tone="muted" centered>
+          {found === null ? <Countdown flow={flow} /> : t('pairing.find.ended')}
+        </AppText>
+      )}
     </View>
   );
 });

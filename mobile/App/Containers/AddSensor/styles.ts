@@ -1,4 +1,4 @@
-import { corner, size, space, themedStyles } from '../../Theme';
+import { corner, space, themedStyles } from '../../Theme';
 
 export const useStyles = themedStyles(palette => ({
   fill: { flex: 1 },
@@ -7,7 +7,8 @@ export const useStyles = themedStyles(palette => ({
   stack: { gap: space.xs },
 
   list: { paddingHorizontal: space.s },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  links: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  outro: { gap: space.m, padding: space.s },
   intro: { gap: space.s, paddingHorizontal: space.s, paddingVertical: space.m },
   candidate: {
     flexDirection: 'row',
@@ -27,14 +28,19 @@ export const useStyles = themedStyles(palette => ({
   },
   signal: { minWidth: 48, alignItems: 'center' },
 
-  help: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.m },
-  helpText: { flex: 1, minWidth: 180, gap: 2 },
+  help: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  helpText: { flex: 1, gap: 2 },
 
   centre: { flexGrow: 1, justifyContent: 'center', gap: space.m },
   stages: { alignSelf: 'center', gap: space.m, paddingVertical: space.m },
   stageMark: { width: 32, alignItems: 'center' },
 
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
-  facts: { marginLeft: size.rowIcon + space.s },
-  statusText: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  statusTitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+  },
 }));

@@ -8,13 +8,11 @@ import { BatteryBadge } from '../../Components/BatteryBadge';
 import { IconDisc } from '../../Components/IconDisc';
 import { Tappable } from '../../Components/Tappable';
 import { useSensor } from '../../Stores/Sensors';
-import { useTextScale } from '../../Theme';
+import { useIsTextLarge } from '../../Theme';
 import { useHeadline } from '../SensorPanels/useHeadline';
 import { useWording } from '../SensorPanels/useWording';
 import { batteryText, lastSeenText } from '../SensorPanels/vitals';
 import { useStyles } from './styles';
-
-const LARGE_TEXT = 1.3;
 
 interface Props {
   sensorId: string;
@@ -24,7 +22,7 @@ interface Props {
 function Card({ sensor, onOpen }: { sensor: Sensor } & Pick<Props, 'onOpen'>) {
   const wording = useWording();
   const styles = useStyles();
-  const stacked = useTextScale() > LARGE_TEXT;
+  const stacked = useIsTextLarge();
   const { text, tone, status } = useHeadline(sensor, wording);
   const warning = tone === 'bad' ? status?.text : undefined;
   const lastSeen = lastSeenText(sensor, wording);

@@ -1,5 +1,5 @@
 import type { ReadingKind, Sample, Sensor } from '@sensor-companion/core/model';
-import type { Emitter, Observable } from '../../Helpers/emitter';
+import type { Observable } from '../../Helpers/emitter';
 import type { SignalSample } from '../Bluetooth/Drivers';
 import type { Connection } from '../Bluetooth/SensorLink';
 
@@ -43,17 +43,6 @@ export interface LinkStatus {
   heardInBackground: boolean;
 }
 
-/** Times are corrected for the phone's clock error, as those of readings are. */
-export interface ContactChange {
-  sensorId: string;
-  at: number;
-  /**
-   * `lost` is the sensor's doing, and `at` is when it was last there. `unwatched` is this phone's
-   * doing (Bluetooth off, or handed to another phone) and says nothing about the sensor.
-   */
-  change: 'found' | 'lost' | 'unwatched';
-}
-
 /** What Add Sensor leaves to the collector. */
 export interface Handover {
   localId: string;
@@ -66,13 +55,14 @@ export interface Handover {
 export interface Collector {
   /** By sensor id. An entry keeps its identity until it changes. */
   statuses: Observable<Record<string, LinkStatus>>;
-  contactChanges: Pick<Emitter<ContactChange>, 'subscribe'>;
   /** Rejects with a LinkError when the sensor cannot be reached. */
   ring(sensorId: string, on: boolean): Promise<void>;
   /** Tries again after `rejected`, first dropping the old bond where the OS allows it. */
   reconnect(sensorId: string): Promise<void>;
   /** The sensor that this phone knows under one of its own ids for devices. */
   sensorIdAt(localId: string): string | undefined;
+  /** The household's sensors that this phone has never heard. */
+  unmet(): Sensor[];
   adopt(sensor: Sensor, handover: Handover): Promise<void>;
   /** A removed sensor is unbonded by itself. Call this after the removal to learn how that went. */
   forget(sensorId: string): Promise<{ bondLeftInSettings: boolean }>;

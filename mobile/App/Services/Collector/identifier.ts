@@ -1,5 +1,6 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import { MINUTE, type Clock } from '@sensor-companion/core/time';
+import { isLocalId } from '../Bluetooth/Drivers/Shared/device';
 import type { Radio } from '../Bluetooth/radio';
 import type { Hearing } from '../Bluetooth/receivers';
 import { HANDSHAKE_TIMEOUT_MS, within } from '../Bluetooth/waiting';
@@ -16,7 +17,8 @@ interface Parts {
 
 /**
  * iOS hides addresses, so some devices say who they are only over a connection. They are asked
- * only while a household sensor of their protocol is missing, and never where asking would bond.
+ * only while a household sensor of their protocol is missing. They may be a neighbour's, so they
+ * are never asked where that would bond with them or make them sound.
  */
 export function createIdentifier({ radio, clock, signal, unmet }: Parts) {
   const asked = new Map<string, { at: number; hardwareId?: string }>();
@@ -43,7 +45,8 @@ export function createIdentifier({ radio, clock, signal, unmet }: Parts) {
       !earlier?.hardwareId &&
       at - (earlier?.at ?? -Infinity) > ASK_AGAIN_MS &&
       driver.connected?.steps.includes('bonding') === false &&
-      unmet().some(({ protocol }) => protocol === driver.id);
+      !driver.traits(device.pairing).abilities.includes('ring') &&
+      unmet().some(({ protocol, hardwareId }) => protocol === driver.id && !isLocalId(hardwareId));
     if (isWorthAsking) {
       asked.set(localId, { at });
       ask(hearing).then(

@@ -1,7 +1,7 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import type { Clock, Stop } from '@sensor-companion/core/time';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { createEmitter, createObservable, type Observable } from '../../Helpers/emitter';
+import { createObservable, type Observable } from '../../Helpers/emitter';
 import type { Api } from '../Api';
 import { driverById } from '../Bluetooth/Drivers';
 import type { Radio } from '../Bluetooth/radio';
@@ -9,10 +9,10 @@ import { createReceivers } from '../Bluetooth/receivers';
 import { LinkError, type Sighting } from '../Bluetooth/SensorLink';
 import type { Device } from '../Device/Device';
 import type { Session } from '../Session';
-import type { Collector, ContactChange, LinkStatus } from './Collector';
+import { createKeepRunning, watchBackgroundScan } from './background';
+import type { Collector, LinkStatus } from './Collector';
 import { createIdentifier } from './identifier';
 import type { Outlet } from './intake';
-import { createKeepRunning } from './keepRunning';
 import { openLinkMemory } from './memory';
 import { createReporter } from './reporter';
 import type { Surroundings } from './surroundings';
@@ -41,10 +41,10 @@ export function startCollector(parts: Parts): Collector {
   const trackers = new Map<string, Tracker>();
   const farewells = new Map<string, ReturnType<Tracker['forget']>>();
   const statuses = createObservable<Record<string, LinkStatus>>({});
-  const contactChanges = createEmitter<ContactChange>();
   const memory = openLinkMemory(device.storage, clock, session.accountId);
   const all = () => [...trackers.values()];
   const trackerAt = (localId: string) => all().find(tracker => tracker.localId() === localId);
+  const unmet = () => all().flatMap(tracker => (tracker.localId() ? [] : [tracker.sensor()]));
   const reviewAll = () => all().forEach(tracker => tracker.review());
   let stopScan: Stop | null = null;
   let stopRefreshTimer: Stop | null = null;
@@ -52,11 +52,12 @@ export function startCollector(parts: Parts): Collector {
 
   const receive = createReceivers(sensors.get);
   const keepRunning = createKeepRunning(device, reviewAll);
+  const backgroundScan = watchBackgroundScan(device, reviewAll);
   const identify = createIdentifier({
     radio,
     clock,
     signal: life.signal,
-    unmet: () => all().flatMap(tracker => (tracker.localId() ? [] : [tracker.sensor()])),
+    unmet,
   });
   const reporter = createReporter({
     api,
@@ -69,9 +70,9 @@ export function startCollector(parts: Parts): Collector {
   function onSighting(sighting: Sighting) {
     const hearing = receive(sighting, clock.now());
     if (hearing) {
-      const linked = !hearing.device.identified && trackerAt(hearing.localId);
-      const hardwareId = linked ? linked.sensor().hardwareId : identify(hearing);
-      const tracker = all().find(candidate => candidate.sensor().hardwareId === hardwareId);
+      const linked = trackerAt(hearing.localId);
+      const hardwareId = linked ? null : identify(hearing);
+      const tracker = linked ?? all().find(each => each.sensor().hardwareId === hardwareId);
       if (tracker?.sensor().protocol === hearing.driver.id) {
         tracker.hear(hearing);
       }
@@ -106,10 +107,10 @@ export function startCollector(parts: Parts): Collector {
     outlet,
     deviceId: session.deviceId,
     keptRunning: keepRunning.isRunning,
+    mayScanInBackground: backgroundScan.isAllowed,
     hasSpareConnection: () => all().filter(t => t.isHolding()).length < OPTIONAL_CONNECTIONS_UP_TO,
     heldElsewhere: id => reporter.others().heldElsewhere.includes(id),
     wantedByMain: id => reporter.others().wantedByMain.includes(id),
-    onContactChange: contactChanges.emit,
     onChange() {
       if (!refreshQueued) {
         refreshQueued = true;
@@ -146,8 +147,10 @@ export function startCollector(parts: Parts): Collector {
   }
 
   const stops = [
+    backgroundScan.stop,
     radio.readiness.subscribe(reviewAll),
     device.appState.subscribe(() => {
+      keepRunning.askAgain();
       all().forEach(tracker => tracker.onAppStateChange());
       memory.saveNow();
     }),
@@ -161,8 +164,8 @@ export function startCollector(parts: Parts): Collector {
 
   return {
     statuses,
-    contactChanges,
     forget,
+    unmet,
     ring: (id, on) => trackers.get(id)?.ring(on) ?? Promise.reject(new LinkError('failed')),
     reconnect: async id => trackers.get(id)?.reconnect(),
     sensorIdAt: localId => trackerAt(localId)?.sensor().id,

@@ -1,5 +1,4 @@
 import { MINUTE, SECOND, type Clock, type Stop } from '@sensor-companion/core/time';
-import type { ContactChange } from './Collector';
 
 /** Patience with a sensor whose pace is not known yet, and the most that any gets. */
 const LONGEST_SILENCE_MS = 5 * MINUTE;
@@ -14,11 +13,12 @@ interface Parts {
   clock: Clock;
   /** The least silence that counts as a loss. Null where silence says nothing. */
   shortestSilenceMs(): number | null;
-  onChange(change: ContactChange['change'] | null, at: number): void;
+  onFound(): void;
+  onChange(): void;
 }
 
 /** Whether one sensor is within this phone's reach, judged from connections and broadcasts. */
-export function createPresence({ clock, shortestSilenceMs, onChange }: Parts) {
+export function createPresence({ clock, shortestSilenceMs, onFound, onChange }: Parts) {
   let phase: 'unwatched' | 'waiting' | 'present' | 'gone' = 'unwatched';
   let heardAt: number | null = null;
   let lostAt: number | null = null;
@@ -52,7 +52,7 @@ export function createPresence({ clock, shortestSilenceMs, onChange }: Parts) {
     if (phase === 'present' || phase === 'waiting') {
       lostAt = phase === 'present' ? heardAt : null;
       phase = 'gone';
-      onChange(lostAt === null ? null : 'lost', lostAt ?? clock.now());
+      onChange();
     }
   }
 
@@ -65,7 +65,8 @@ export function createPresence({ clock, shortestSilenceMs, onChange }: Parts) {
     if (phase !== 'present') {
       phase = 'present';
       lostAt = null;
-      onChange('found', heardAt);
+      onFound();
+      onChange();
     }
   }
 
@@ -91,7 +92,7 @@ export function createPresence({ clock, shortestSilenceMs, onChange }: Parts) {
         lostAt = null;
         pace = null;
         expectBy(watched ? clock.now() + LONGEST_SILENCE_MS : Infinity);
-        onChange(watched ? null : 'unwatched', clock.now());
+        onChange();
       }
     },
     broadcastHeard() {

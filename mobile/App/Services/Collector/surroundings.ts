@@ -2,7 +2,6 @@ import type { Clock } from '@sensor-companion/core/time';
 import type { Traits } from '../Bluetooth/Drivers';
 import type { Radio } from '../Bluetooth/radio';
 import type { Device } from '../Device/Device';
-import type { ContactChange } from './Collector';
 import type { Outlet } from './intake';
 
 /** What the collector gives each sensor's tracker. */
@@ -14,11 +13,11 @@ export interface Surroundings {
   outlet: Outlet;
   /** Android's foreground service is running. */
   keptRunning(): boolean;
+  mayScanInBackground(): boolean;
   /** Phones manage about seven connections, and sensors that need one come first. */
   hasSpareConnection(): boolean;
   heldElsewhere(sensorId: string): boolean;
   wantedByMain(sensorId: string): boolean;
-  onContactChange(change: ContactChange): void;
   /** Something that a status, a report or the scan depends on may have changed. */
   onChange(): void;
   /** Only a value or the signal has changed, which can wait a moment. */
@@ -32,8 +31,7 @@ export function reachOf({ link, background }: Traits, around: Surroundings) {
   const ready = radio.readiness.get() === 'ready';
   const inBackground = device.appState.get() === 'background';
   const staysAwake = os === 'ios' || around.keptRunning();
-  const scansInBackground =
-    background[os] === 'scan' && device.screenOffScan !== null && staysAwake;
+  const scansInBackground = background[os] === 'scan' && around.mayScanInBackground() && staysAwake;
   const staysConnected = link === 'connection' || background[os] === 'connection';
   return {
     ready,

@@ -64,15 +64,8 @@ export function createTracker(
       const limit = reach().inBackground ? SHORTEST_SILENCE_IN_BACKGROUND_MS : SHORTEST_SILENCE_MS;
       return isQuietByNature() ? null : limit;
     },
-    onChange(change, at) {
-      if (change === 'found' && !tether.isHeld()) {
-        tether.holder()?.heardAgain();
-      }
-      if (change) {
-        around.onContactChange({ sensorId, change, at });
-      }
-      around.onChange();
-    },
+    onFound: () => tether.isHeld() || tether.holder()?.heardAgain(),
+    onChange: around.onChange,
   });
 
   const backfill = traits.abilities.includes('log')

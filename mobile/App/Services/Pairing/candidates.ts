@@ -37,6 +37,8 @@ interface Entry {
   key: string;
   hearing: Hearing;
   strength: Strength;
+  /** As it was when first heard, which settles its place. */
+  isNew: boolean;
   litUntil: number;
   measurements: Map<string, SignalSample>;
 }
@@ -48,7 +50,10 @@ interface Parts {
   addedAs(hearing: Hearing): Sensor | undefined;
 }
 
-/** The sensors heard so far, in the order first heard. A row never moves and never goes away. */
+/**
+ * The sensors heard so far: new ones in the order first heard, then those already added. A row
+ * that can be picked never moves and never goes away.
+ */
 export function createCandidates({ clock, addedAs }: Parts) {
   const rows = createObservable<Candidate[]>([]);
   const entries: Entry[] = [];
@@ -112,11 +117,13 @@ export function createCandidates({ clock, addedAs }: Parts) {
         key: localId,
         hearing,
         strength: strengthAt(rssi),
+        isNew: device.locked !== null || !addedAs(hearing),
         litUntil: 0,
         measurements: new Map(),
       };
       if (!known) {
-        entries.push(entry);
+        const firstAdded = entry.isNew ? entries.findIndex(({ isNew }) => !isNew) : -1;
+        entries.splice(firstAdded < 0 ? entries.length : firstAdded, 0, entry);
       }
       byId.set(localId, entry).set(device.hardwareId, entry);
       entry.hearing = hearing;

@@ -1,6 +1,7 @@
-import { limits } from '@sensor-companion/core/model';
+import { limits, type Sensor } from '@sensor-companion/core/model';
 import { sensorTypeOf, sensorTypes } from '@sensor-companion/core/sensorTypes';
-import type { Device } from '../Bluetooth/Drivers';
+import type { Device, Driver } from '../Bluetooth/Drivers';
+import { isLocalId } from '../Bluetooth/Drivers/Shared/device';
 
 /** The types that a device can play, the default first. */
 export function typesFor({ signals, suggestedType }: Device): [string, ...string[]] {
@@ -8,6 +9,15 @@ export function typesFor({ signals, suggestedType }: Device): [string, ...string
   const playable = sensorTypes.filter(type => signals.some(signal => signal in type.signals));
   return [suggested, ...playable.map(({ id }) => id).filter(id => id !== suggested)];
 }
+
+/** A device that never says who it is looks like a new one to every iPhone. */
+export const twinsOf = (device: Device, driver: Driver, unmet: Sensor[]): Sensor[] =>
+  unmet.filter(
+    ({ protocol, model, hardwareId }) =>
+      protocol === driver.id &&
+      model === device.model &&
+      (!device.identified || isLocalId(hardwareId)),
+  );
 
 const normal = (name: string) => name.trim().toLowerCase();
 

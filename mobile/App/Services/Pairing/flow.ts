@@ -1,10 +1,10 @@
 import { addSensor } from '@sensor-companion/core/api';
-import type { SettingsChange } from '@sensor-companion/core/model';
+import type { Sensor, SettingsChange } from '@sensor-companion/core/model';
 import { SECOND, type Clock } from '@sensor-companion/core/time';
 import { createObservable } from '../../Helpers/emitter';
 import type { Api } from '../Api';
 import type { Device, SignalSample } from '../Bluetooth/Drivers';
-import { withNewest } from '../Bluetooth/Drivers/Shared/device';
+import { measured, withNewest } from '../Bluetooth/Drivers/Shared/device';
 import type { Radio } from '../Bluetooth/radio';
 import { createReceivers, type Hearing } from '../Bluetooth/receivers';
 import type { Connection, LinkError } from '../Bluetooth/SensorLink';
@@ -12,6 +12,7 @@ import { onAbort, startSession } from '../Bluetooth/waiting';
 import type { SensorCache } from '../Cache/sensorCache';
 import type { Collector } from '../Collector';
 import { createCandidates, isMeasurement } from './candidates';
+import { twinsOf } from './choices';
 import { greet, needsConnection, pairingFailureOf } from './greeting';
 import { nextState, type PairingEvent, type PairingState, type StateAt } from './machine';
 
@@ -27,7 +28,7 @@ interface Parts {
   clock: Clock;
   radio: Radio;
   sensors: Pick<SensorCache, 'get' | 'put'>;
-  collector: Pick<Collector, 'adopt' | 'sensorIdAt'>;
+  collector: Pick<Collector, 'adopt' | 'sensorIdAt' | 'unmet'>;
 }
 
 export type PairingFlow = ReturnType<typeof createPairingFlow>;
@@ -47,7 +48,7 @@ export function createPairingFlow({ api, clock, radio, sensors, collector }: Par
   let measurements: SignalSample[] = [];
 
   function addedAs({ localId, device }: Pick<Hearing, 'localId' | 'device'>) {
-    const linkedId = device.identified ? undefined : collector.sensorIdAt(localId);
+    const linkedId = collector.sensorIdAt(localId);
     return sensors.get().find(s => s.hardwareId === device.hardwareId || s.id === linkedId);
   }
 
@@ -208,18 +209,24 @@ export function createPairingFlow({ api, clock, radio, sensors, collector }: Par
     });
     sensors.put(sensor);
     // Whoever left while it was being saved has a whole sensor, which the collector will find.
-    if (signal.aborted) {
-      return;
+    if (!signal.aborted) {
+      await handOver(picked, sensor);
     }
-    const newest = new Map(
-      [...candidates.measurementsOf(picked.localId), ...measurements]
-        .sort((a, b) => a.at - b.at)
-        .map(sample => [sample.signal, sample]),
-    );
-    const handover = { localId: picked.localId, samples: [...newest.values()], connection };
+  }
+
+  function handOver(picked: Hearing, sensor: Sensor) {
+    const { localId, device, at } = picked;
+    // What a beacon showed in the list is the first reading where the sensor has none yet.
+    const heard = [
+      ...measured('temperature', device.temperature, at),
+      ...measured('battery', device.batteryPct, at),
+      ...[...candidates.measurementsOf(localId), ...measurements].sort((a, b) => a.at - b.at),
+    ];
+    const samples = [...new Map(heard.map(sample => [sample.signal, sample])).values()];
+    const handover = { localId, samples, connection };
     connection = null;
     dispatch({ type: 'finished', sensorId: sensor.id });
-    await collector.adopt(sensor, handover);
+    return collector.adopt(sensor, handover);
   }
 
   const stopFollowingReadiness = radio.readiness.subscribe(readiness =>
@@ -234,10 +241,7 @@ export function createPairingFlow({ api, clock, radio, sensors, collector }: Par
     searchEndsAt,
     pick(key: string) {
       const picked = candidates.hearingOf(key);
-      const known = picked && addedAs(picked);
-      if (known && !picked.device.locked) {
-        dispatch({ type: 'finished', sensorId: known.id });
-      } else if (picked) {
+      if (picked) {
         dispatch({ type: 'picked', picked });
       }
     },
@@ -259,6 +263,17 @@ export function createPairingFlow({ api, clock, radio, sensors, collector }: Par
         await attach(now.picked, now.device, choice).catch((error: Error) =>
           dispatch({ type: 'saveFailed', message: error.message }),
         );
+      }
+    },
+    /** Household sensors that the picked one may be, where only the user can tell. */
+    twins() {
+      const now = state.get();
+      return now.step === 'naming' ? twinsOf(now.device, now.picked.driver, collector.unmet()) : [];
+    },
+    async linkTo(twin: Sensor) {
+      const now = state.get();
+      if (now.step === 'naming' && !now.saving) {
+        await handOver(now.picked, twin);
       }
     },
     retry() {

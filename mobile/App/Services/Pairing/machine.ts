@@ -88,9 +88,8 @@ const transitions: { [At in Step]: Transitions<At> } = {
     readiness: unlessReady,
     searchEnded: ({ scanFailure }) => ({ step: 'searched', scanFailure }),
     picked: pick,
-    finished,
   },
-  searched: { readiness: unlessReady, picked: pick, finished, retry: checking },
+  searched: { readiness: unlessReady, picked: pick, retry: checking },
   key: {
     keyRefused: ({ problem }, state) => ({ ...state, problem }),
     picked: pick,

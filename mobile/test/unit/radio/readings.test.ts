@@ -66,6 +66,7 @@ describe('readings', () => {
 });
 
 describe('catching up', () => {
+  const AWAY = 4 * HOUR;
   const longestGap = rows => Math.max(...rows.slice(1).map(({ at }, i) => at - rows[i].at));
 
   test('a new RuuviTag arrives with its history, shows progress, and is then let go', async () => {
@@ -97,7 +98,7 @@ describe('catching up', () => {
       const { home, phone, simulated, sensor } = await withSensor({ model });
       await home.pass(10 * MINUTE);
       phone.radio.adapter.set('off');
-      await home.pass(DAY, 5 * MINUTE);
+      await home.pass(AWAY, 5 * MINUTE);
       simulated.setFault(fault);
       phone.radio.adapter.set('on');
       await home.pass(5 * MINUTE);
@@ -105,7 +106,7 @@ describe('catching up', () => {
       expect(simulated.state.get().fault).toBeNull();
       const rows = await home.stored(phone, sensor, 'temperature');
       expect(longestGap(rows)).toBeLessThanOrEqual(everyMs + (model === 'ruuvi' ? MINUTE : 0));
-      expect(rows.length).toBeLessThanOrEqual(DAY / everyMs + 18);
+      expect(rows.length).toBeLessThanOrEqual(AWAY / everyMs + 18);
       expect(ofKind(phone, 'temperature').length - rows.length).toBeLessThanOrEqual(2);
     },
   );

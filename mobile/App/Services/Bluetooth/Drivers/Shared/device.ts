@@ -12,8 +12,13 @@ export const identityFrom = (hardwareId: string): Identity => ({
   suffix: suffixOf(hardwareId),
 });
 
+const LOCAL_PREFIX = 'local:';
+
+/** Such an id means nothing on any phone but the one that made it. */
+export const isLocalId = (hardwareId: string): boolean => hardwareId.startsWith(LOCAL_PREFIX);
+
 export const localIdentity = ({ localId }: Sighting): Identity => ({
-  ...identityFrom(`local:${localId}`),
+  ...identityFrom(LOCAL_PREFIX + localId),
   identified: false,
 });
 

@@ -1,5 +1,6 @@
 import { i18n } from '../../Localization/i18n';
 import type { Device } from '../Device/Device';
+import { bluetoothPermissionOn } from '../Device/Permissions';
 
 /** Holds Android's foreground service for as long as there are sensors to listen for. */
 export function createKeepRunning(
@@ -24,6 +25,10 @@ export function createKeepRunning(
 
   return {
     isRunning: () => running,
+    /** A refusal may not last, so the next `listenFor` tries again. */
+    askAgain() {
+      shownCount = running ? shownCount : 0;
+    },
     listenFor(count: number) {
       // Android lets the service start only while the app is in front.
       if (count !== shownCount && (count === 0 || running || appState.get() === 'active')) {
@@ -32,4 +37,20 @@ export function createKeepRunning(
       }
     },
   };
+}
+
+/** Android 10 and 11 give a background scan no results without location access "all the time". */
+export function watchBackgroundScan(device: Device, onChange: () => void) {
+  let isAllowed = false;
+
+  async function check() {
+    const asksForLocation = bluetoothPermissionOn(device.os()) === 'location';
+    isAllowed =
+      device.screenOffScan !== null &&
+      (!asksForLocation || (await device.permissions.check('backgroundLocation')) === 'granted');
+    onChange();
+  }
+
+  void Promise.resolve().then(check);
+  return { isAllowed: () => isAllowed, stop: device.permissions.onChange(check) };
 }
