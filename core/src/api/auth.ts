@@ -64,7 +64,10 @@ export const getIdentity = route({
 
 /** WebAuthn options in their JSON form, and the id to send back with the authenticator's answer. */
 const Ceremony = v.object({ ceremonyId: Id, options: JsonObject });
-const CeremonyAnswer = { ceremonyId: Id, response: JsonObject };
+const CeremonyAnswer = {
+  ceremonyId: Id,
+  response: v.looseObject({ id: v.pipe(v.string(), v.regex(/^[\w-]+$/, 'The id is base64url.')) }),
+};
 
 export const startPasskeyRegistration = route({
   method: 'POST',

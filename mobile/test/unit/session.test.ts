@@ -245,6 +245,7 @@ test('the link that this phone asked for signs it in at once, and is then ignore
 test("a link to another account, server or household waits for the user's yes", async () => {
   const { server, owner, runtime, household } = await appWithFridge();
   const elsewhere = await serverForTest();
+  await elsewhere.clock.advance(HOUR);
   const stranger = await server.signIn('stranger@example.org');
   await stranger.call(inviteMember, { body: { email } });
   const links = [
@@ -257,6 +258,7 @@ test("a link to another account, server or household waits for the user's yes", 
     expect(runtime.signIn.openedLink.get()).toMatchObject({ offer });
     expect(runtime.household.get()).toBe(household);
     expect(runtime.sessionKeeper.serverUrl.get()).toBe(server.url);
+    expect(runtime.clock.now()).toBe(server.clock.now());
   }
 
   await runtime.signIn.accept(runtime.signIn.openedLink.get().offer);

@@ -112,7 +112,7 @@ function serveSignIn(server: Server) {
     const { id, userId, credentialId, publicKey, counter } = await database.db
       .selectFrom('passkeys')
       .selectAll()
-      .where('credentialId', '=', String(body.response.id))
+      .where('credentialId', '=', body.response.id)
       .executeTakeFirstOrThrow(badPasskey);
     const verification = verifyAuthenticationResponse({
       ...relyingParty(server),

@@ -7,7 +7,7 @@ import { i18n } from '../../Localization/i18n';
  * - `refused`: a 4xx, with the server's own message.
  * - `signedOut`: the session that made the call has ended.
  */
-export type ApiErrorKind = 'unreachable' | 'failed' | 'refused' | 'signedOut';
+type ApiErrorKind = 'unreachable' | 'failed' | 'refused' | 'signedOut';
 
 interface Details extends Partial<ErrorReply> {
   status?: number;

@@ -15,7 +15,7 @@ import { send, urlOf, type Request } from './transport';
 /** Only the refusal of so new a token signs out. An older one may have expired while the app slept. */
 const FRESH_TOKEN_MS = MINUTE;
 
-export interface CallOptions {
+interface CallOptions {
   signal?: AbortSignal;
   /** For a transfer that may fairly take longer than the usual 10 s. */
   timeoutMs?: number;
@@ -62,16 +62,20 @@ export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Ap
   const renewals = new WeakMap<Session, Promise<string>>();
 
   async function exchange(sent: Request): Promise<string> {
+    // The server that a link names is a stranger's until the user accepts it.
+    const isOurServer = sent.serverUrl === sessionKeeper.serverUrl.get();
+    const sentAt = clock.now();
+    const tellTime = (serverNow: number) => isOurServer && clock.compare(serverNow, clock.now() - sentAt);
     const turn = ++turns.started;
     // An old request that fails late says nothing against a newer one that was answered.
     const tellReachable = (answered: boolean) => {
-      if (turn > turns.reported && sent.serverUrl === sessionKeeper.serverUrl.get()) {
+      if (turn > turns.reported && isOurServer) {
         turns.reported = turn;
         reachable.set(answered);
       }
     };
     try {
-      const reply = await send({ timeoutMs, ...sent }, clock);
+      const reply = await send({ timeoutMs, ...sent }, tellTime);
       tellReachable(true);
       return reply;
     } catch (error) {

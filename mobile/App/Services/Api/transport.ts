@@ -3,7 +3,6 @@ import { SECOND } from '@sensor-companion/core/time';
 import axios, { type AxiosResponse } from 'axios';
 import { parseJson } from '../../Helpers/parseJson';
 import { ApiError } from './ApiError';
-import type { CorrectedClock } from './correctedClock';
 
 const TIMEOUT_MS = 10 * SECOND;
 
@@ -37,9 +36,8 @@ function errorOf({ status, data, headers }: AxiosResponse<string>): ApiError {
 }
 
 /** Sends one request. Resolves with the text of a successful reply, or rejects with an ApiError. */
-export async function send(request: Request, clock: CorrectedClock): Promise<string> {
+export async function send(request: Request, onServerTime: (at: number) => void): Promise<string> {
   const { route, input, accessToken, signal } = request;
-  const sentAt = clock.now();
   let response: AxiosResponse<string>;
   try {
     response = await axios.request({
@@ -64,7 +62,7 @@ export async function send(request: Request, clock: CorrectedClock): Promise<str
   if (!serverNow) {
     throw new ApiError('unreachable', { status: response.status });
   }
-  clock.compare(serverNow, clock.now() - sentAt);
+  onServerTime(serverNow);
   if (response.status >= 300) {
     throw errorOf(response);
   }

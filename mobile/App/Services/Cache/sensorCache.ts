@@ -9,7 +9,7 @@ import { keptOffline } from './queryClient';
 const queryKey = ['sensors'];
 
 /** `failed` only while there is nothing to show, not even from the offline cache. */
-export type SensorsStatus = 'loading' | 'failed' | 'ready';
+type SensorsStatus = 'loading' | 'failed' | 'ready';
 
 /** The household's sensors with this phone's fresh readings. Each keeps its identity until it changes. */
 export interface SensorCache extends Observable<Sensor[]> {

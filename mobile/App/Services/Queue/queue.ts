@@ -6,11 +6,11 @@ import { CHUNK_READINGS, queuePrefix } from './chunkFormat';
 import { createChunkStore, type Chunk } from './chunkStore';
 import { createLossRecord } from './losses';
 
-export interface QueuedSample extends SensorSample {
+interface QueuedSample extends SensorSample {
   id: string;
 }
 
-export interface Batch {
+interface Batch {
   /** In time order. */
   samples: QueuedSample[];
   /** Call once the server has them. Until then they stay queued. */

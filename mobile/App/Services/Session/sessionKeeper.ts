@@ -17,7 +17,7 @@ const Tokens = v.object({ accessToken: v.string(), refreshToken: v.string() });
 type Tokens = v.InferOutput<typeof Tokens>;
 
 /** `revoked`: the server no longer accepts this phone. */
-export type SessionEnding = 'signedOut' | 'revoked';
+type SessionEnding = 'signedOut' | 'revoked';
 
 export interface SessionKeeper {
   /** One object from sign-in to sign-out. */

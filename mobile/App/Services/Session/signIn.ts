@@ -29,7 +29,7 @@ export interface LinkOffer {
   invitedBy: string | null;
 }
 
-export type OpenedLink = { offer: LinkOffer } | { problem: string };
+type OpenedLink = { offer: LinkOffer } | { problem: string };
 
 interface Dependencies {
   api: Api;

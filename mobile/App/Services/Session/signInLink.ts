@@ -1,4 +1,4 @@
-export interface SignInLink {
+interface SignInLink {
   token: string;
   /** As the link gives it: not checked yet, and not to be trusted. */
   server: string;
