@@ -28,7 +28,9 @@ async function appWithButton(page, server, owner) {
     { name: 'Hall' },
   );
   await expect(page.getByRole('main').getByText('Hall')).toBeVisible();
-  await expect.poll(async () => (await historyOf(owner, device.sensor).readings(always)).length).toBeGreaterThan(0);
+  await expect
+    .poll(async () => (await historyOf(owner, device.sensor).readings(always)).length)
+    .toBeGreaterThan(0);
   await expectStored(page, /"queryKey":\["sensors"\].*Hall/);
   return {
     device,
@@ -96,7 +98,14 @@ const storeBacklog = (page, backlog) =>
     await new Promise(done => (opening.onsuccess = done));
     const [name] = opening.result.objectStoreNames;
     const writing = opening.result.transaction(name, 'readwrite');
-    const rows = Array.from({ length: 250 }, (_, row) => [0, row * 1000, 'temperature', 4, 10, null]);
+    const rows = Array.from({ length: 250 }, (_, row) => [
+      0,
+      row * 1000,
+      'temperature',
+      4,
+      10,
+      null,
+    ]);
     const text = JSON.stringify({ sensors: [sensorId], rows });
     for (let chunk = 0; chunk < chunks; chunk++) {
       const first = Date.parse('2026-01-01') + chunk * 250_000;
@@ -106,7 +115,11 @@ const storeBacklog = (page, backlog) =>
     await new Promise(done => (writing.oncomplete = done));
   }, backlog);
 
-test('a backlog shows its progress, and a corrupt chunk is reported', async ({ page, server, owner }) => {
+test('a backlog shows its progress, and a corrupt chunk is reported', async ({
+  page,
+  server,
+  owner,
+}) => {
   const fridge = await addSensorWithHistory(owner);
   await openApp(page, server);
   const { accountId } = owner.caller;
@@ -130,7 +143,11 @@ test('a backlog shows its progress, and a corrupt chunk is reported', async ({ p
   await expect(page.getByText('250 readings were lost')).toBeHidden();
 });
 
-test('with storage full the user is told, and readings still arrive', async ({ page, server, owner }) => {
+test('with storage full the user is told, and readings still arrive', async ({
+  page,
+  server,
+  owner,
+}) => {
   const { device, presses } = await appWithButton(page, server, owner);
   await page.evaluate(() => {
     window.IDBObjectStore.prototype.put = () => {

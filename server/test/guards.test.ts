@@ -138,6 +138,15 @@ test("no route shows or changes another household's things, whatever id it is gi
   expect(ofHousehold(await everyRow(server)).sort()).toEqual(ofHousehold(before).sort());
 });
 
+test('an id that a database cannot hold breaks no route', async () => {
+  const owner = await (await serverForTest()).signIn();
+  for (const route of guarded.filter(each => each !== api.deleteAccount)) {
+    const input = JSON.stringify(inputFor(route, 'odd-id')).replaceAll('odd-id', 'a\\u0000b');
+    const { status } = await owner.send(route, JSON.parse(input));
+    expect([nameOf(route), status < 500]).toEqual([nameOf(route), true]);
+  }
+});
+
 test('the socket refuses no token, a made-up one and a removed device', async () => {
   const server = await serverForTest();
   const [owner, removed] = [await server.signIn(), await server.signIn()];

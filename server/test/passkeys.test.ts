@@ -46,7 +46,9 @@ test('an answer is refused when repeated, late, from elsewhere, unverified or ma
 
   expect((await signIn(await passkey.answer({ from: 'https://other.example' }))).status).toBe(401);
   expect((await signIn(await passkey.answer({ verified: false }))).status).toBe(401);
-  expect((await signIn({ ...(await passkey.answer()), response: { id: used.response.id } })).status).toBe(401);
+  expect(
+    (await signIn({ ...(await passkey.answer()), response: { id: used.response.id } })).status,
+  ).toBe(401);
 });
 
 test('a passkey belongs to one user, and a removed one no longer signs in', async () => {

@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 import { zoneOffset } from '../time';
 
-export const Id = v.pipe(v.string(), v.nonEmpty('An id is needed.'), v.maxLength(128));
+export const Id = v.pipe(
+  v.string(),
+  v.nonEmpty('An id is needed.'),
+  v.maxLength(128),
+  // PostgreSQL cannot even compare such text.
+  v.excludes('\0', 'An id cannot hold a NUL character.'),
+);
 
 /** ISO 8601 with an offset. */
 export const IsoTime = v.pipe(

@@ -1,4 +1,4 @@
-import { addSensor, removeSensor, type RouteInput } from '@sensor-companion/core/api';
+import { removeSensor } from '@sensor-companion/core/api';
 import type { Sensor } from '@sensor-companion/core/model';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
@@ -27,15 +27,6 @@ export function useSensor(id: string): Sensor | undefined {
 export function useSensorsStatus() {
   const { sensors } = useHousehold();
   return { status: useObservable(sensors.status), refresh: sensors.refresh };
-}
-
-export function useAddSensor() {
-  const { api } = useRuntime();
-  const { sensors } = useHousehold();
-  return useMutation({
-    mutationFn: (body: RouteInput<typeof addSensor>['body']) => api.call(addSensor, { body }),
-    onSuccess: sensor => sensors.put(sensor),
-  });
 }
 
 export function useRemoveSensor() {

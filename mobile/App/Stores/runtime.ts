@@ -20,7 +20,6 @@ export interface Platform {
   defaultServerUrl: string;
   /** Never in a release for phones. */
   allowsPlainHttp: boolean;
-  requestTimeoutMs?: number;
   openSocket?: OpenSocket;
 }
 
@@ -29,7 +28,7 @@ function createFoundation(platform: Platform) {
   const { storage, secureStore } = device;
   const clock = createCorrectedClock(platform.clock ?? systemClock, storage);
   const sessionKeeper = createSessionKeeper({ storage, secureStore, defaultServerUrl });
-  const api = createApi({ sessionKeeper, clock, timeoutMs: platform.requestTimeoutMs });
+  const api = createApi({ sessionKeeper, clock });
   return {
     platform,
     device,

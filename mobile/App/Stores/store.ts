@@ -7,6 +7,6 @@ const reducer = combineSlices(signInDraft);
 
 export const createStore = () => configureStore({ reducer });
 
-export type AppStore = ReturnType<typeof createStore>;
+type AppStore = ReturnType<typeof createStore>;
 export const useAppSelector = useSelector.withTypes<ReturnType<typeof reducer>>();
 export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();

@@ -41,7 +41,6 @@ export interface Api {
 interface Dependencies {
   sessionKeeper: SessionKeeper;
   clock: CorrectedClock;
-  timeoutMs?: number;
 }
 
 function decode<R extends Route>(route: R, text: string): RouteReply<R> {
@@ -55,7 +54,7 @@ function decode<R extends Route>(route: R, text: string): RouteReply<R> {
 const onUnauthorized = (recover: () => Promise<string>) => (error: unknown) =>
   isRefusal(error, 401) ? recover() : Promise.reject(error);
 
-export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Api {
+export function createApi({ sessionKeeper, clock }: Dependencies): Api {
   const reachable = createObservable(true);
   const turns = { started: 0, reported: 0 };
   let renewedAt = -Infinity;
@@ -65,7 +64,8 @@ export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Ap
     // The server that a link names is a stranger's until the user accepts it.
     const isOurServer = sent.serverUrl === sessionKeeper.serverUrl.get();
     const sentAt = clock.now();
-    const tellTime = (serverNow: number) => isOurServer && clock.compare(serverNow, clock.now() - sentAt);
+    const tellTime = (serverNow: number) =>
+      isOurServer && clock.compare(serverNow, clock.now() - sentAt);
     const turn = ++turns.started;
     // An old request that fails late says nothing against a newer one that was answered.
     const tellReachable = (answered: boolean) => {
@@ -75,7 +75,7 @@ export function createApi({ sessionKeeper, clock, timeoutMs }: Dependencies): Ap
       }
     };
     try {
-      const reply = await send({ timeoutMs, ...sent }, tellTime);
+      const reply = await send(sent, tellTime);
       tellReachable(true);
       return reply;
     } catch (error) {
