@@ -19,10 +19,10 @@ test('acceptance check 6: the wake-time of last night is changed to 07:10, and t
   await expect(button(/Edit Night/)).toContainText('to Mon 07:');
 
   await tap(/Edit Night/);
-  await app.getByLabel('Wake-time').fill('2027-01-03T07:10');
+  await app.getByLabel('Wake-time').fill('21:00');
   await expect(app.getByText('The wake-time must come after the bed-time.')).toBeVisible();
   await expect(button('Save')).toBeDisabled();
-  await app.getByLabel('Wake-time').fill('2027-01-04T07:10');
+  await app.getByLabel('Wake-time').fill('07:10');
   await button(/^Delete Deep sleep/)
     .first()
     .click();

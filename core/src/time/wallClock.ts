@@ -31,10 +31,14 @@ export function dayAround(at: number, timeZone: string): TimeRange {
   return { from: instantOf(day, '00:00', timeZone), to: instantOf(day + 1, '00:00', timeZone) };
 }
 
-/** What a zone's clocks show at a moment, as `yyyy-MM-ddTHH:mm`. */
-export const wallClockAt = (at: number, timeZone: string): string =>
-  toIso(at + offsetReader(timeZone)(at)).slice(0, 16);
+/** What a zone's clocks show at a moment, as HH:MM. */
+export const timeOfDayAt = (at: number, timeZone: string): string =>
+  toIso(at + offsetReader(timeZone)(at)).slice(11, 16);
 
-/** The reverse of `wallClockAt`. */
-export const instantOfWallClock = (wallClock: string, timeZone: string): number =>
-  instantOf(Date.parse(wallClock.slice(0, 10)) / DAY, wallClock.slice(11), timeZone);
+/** The moment closest to `near`, before or after, at which a zone's clocks show HH:MM. */
+export function nearestInstantOf(timeOfDay: string, near: number, timeZone: string): number {
+  const day = dayNumberAt(near, timeZone);
+  return [day - 1, day, day + 1]
+    .map(each => instantOf(each, timeOfDay, timeZone))
+    .reduce((best, at) => (Math.abs(at - near) < Math.abs(best - near) ? at : best));
+}

@@ -3,11 +3,11 @@ import type { MedSchedule } from '@sensor-companion/core/sensorTypes';
 import { MINUTE } from '@sensor-companion/core/time';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../Components/ActionButton';
+import { AppText } from '../../../Components/AppText';
 import { Banner } from '../../../Components/Banner';
 import { DateTimeField } from '../../../Components/DateTimeField';
 import { FieldError } from '../../../Components/FieldError';
 import { IconButton } from '../../../Components/IconButton';
-import { Section } from '../../../Components/Section';
 import { Segments } from '../../../Components/Segments';
 import { space } from '../../../Theme';
 import type { SettingsFieldsProps } from '../SensorPanel';
@@ -72,14 +72,17 @@ export function ScheduleFields({ settings, change, errors }: SettingsFieldsProps
           }}
         />
       )}
-      <Section title={t('medication.grace')}>
+      <View style={styles.grace}>
+        <AppText aria-hidden variant="small" tone="muted">
+          {t('medication.grace')}
+        </AppText>
         <Segments
           label={t('medication.grace')}
           options={graces.map(value => ({ value, label: format.duration(value * MINUTE) }))}
           value={graceMin}
           onChange={value => change({ config: { graceMin: value } })}
         />
-      </Section>
+      </View>
     </View>
   );
 }
@@ -88,4 +91,5 @@ const styles = StyleSheet.create({
   fields: { gap: space.m },
   dose: { flexDirection: 'row', alignItems: 'flex-end', gap: space.s },
   time: { flex: 1 },
+  grace: { gap: space.xs },
 });

@@ -1,5 +1,5 @@
 import { checkNightTimes, type Night, type Segment } from '@sensor-companion/core/sensorTypes';
-import { instantOfWallClock, toIso, wallClockAt } from '@sensor-companion/core/time';
+import { nearestInstantOf, timeOfDayAt, toIso } from '@sensor-companion/core/time';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ActionButton } from '../../../Components/ActionButton';
 import { AppText } from '../../../Components/AppText';
@@ -101,18 +101,22 @@ export function NightForm({ sensorId, night, onDone }: Props) {
       {(['bedAt', 'wakeAt'] as const).map(field => (
         <DateTimeField
           key={field}
-          mode="dateTime"
+          mode="time"
           label={t(field === 'bedAt' ? 'sleep.bedTime' : 'sleep.wakeTime')}
-          value={wallClockAt(times[field], timeZone)}
+          value={timeOfDayAt(times[field], timeZone)}
           error={problem?.field === field ? problem.message : null}
           onChange={value =>
-            setChanged({ ...changed, [field]: instantOfWallClock(value, timeZone) })
+            setChanged({ ...changed, [field]: nearestInstantOf(value, night[field], timeZone) })
           }
         />
       ))}
       {!problem && (
         <AppText tone="muted">
-          {t('sleep.inBed', { span: format.duration(times.wakeAt - times.bedAt) })}
+          {t('sleep.inBed', {
+            bed: format.date(times.bedAt, 'weekdayTime'),
+            wake: format.date(times.wakeAt, 'weekdayTime'),
+            span: format.duration(times.wakeAt - times.bedAt),
+          })}
         </AppText>
       )}
       <Section title={t('sleep.segments')}>

@@ -1,4 +1,5 @@
 import {
+  sleepPhaseOf,
   timeAsleep,
   wakeDays,
   type Night,
@@ -12,7 +13,7 @@ import { SleepControls } from './SleepControls';
 import { daysText, timesOf } from './wakeText';
 import { WakeWindowFields } from './WakeWindowFields';
 
-const STILL_RECORDING = 5 * MINUTE;
+const STILL_RECORDING = 10 * MINUTE;
 
 function whichNight({ wakeAt, edited }: Night, { t, format, now }: Wording): string {
   if (!edited && now - wakeAt < STILL_RECORDING) {
@@ -25,7 +26,11 @@ function whichNight({ wakeAt, edited }: Night, { t, format, now }: Wording): str
 
 export const sleepPanel: SensorPanel = {
   ...sleepCharts,
-  headline: (_, { t }) => ({ text: t('sleep.noNight'), tone: 'muted' }),
+  /** Until there is a night, the current phase shows that the sensor works. */
+  headline: ({ latest: { sleepPhase } }, { t, now }) =>
+    sleepPhase && now - Date.parse(sleepPhase.at) < STILL_RECORDING
+      ? { text: t(`sleep.phases.${sleepPhaseOf(sleepPhase.value)}`) }
+      : { text: t('sleep.noNight'), tone: 'muted' },
 
   useHeadline(sensor, wording) {
     const { night, isKnown } = useLatestNight(sensor);

@@ -15,9 +15,10 @@ export function daysText(days: number, { t, format }: Wording): string {
   if (days === wakeDays.weekdays || days === wakeDays.everyDay) {
     return t(days === wakeDays.weekdays ? 'sleep.weekdays' : 'sleep.everyDay');
   }
-  return WEEKDAYS.filter(weekday => wakesOn(days, weekday))
+  const names = WEEKDAYS.filter(weekday => wakesOn(days, weekday))
     .map(weekday => weekdayName(weekday, format))
     .join(', ');
+  return t('sleep.someDays', { days: names });
 }
 
 export const timesOf = ({ earliest, latest }: WakeWindow, { format }: Wording) => ({
