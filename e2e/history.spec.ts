@@ -9,7 +9,8 @@ import {
   press,
   samplesEvery,
 } from './support/charts';
-import { expect, expectAccessible, test } from './support/test';
+import { simulatorOf } from './support/simulator';
+import { expect, expectAccessible, openApp, test } from './support/test';
 
 const monday = Date.parse('2026-02-09T00:00Z');
 const threeWeeks = { from: monday - 7 * DAY, to: monday + 14 * DAY };
@@ -126,4 +127,31 @@ test('alerts are listed beside the events, and the battery has its chart', async
   await expect(
     page.getByRole('slider', { name: /^Battery.*Lowest 14.%.*Highest 40.%/ }),
   ).toBeVisible();
+});
+
+test('an export says which readings are still on the phone before it leaves them out', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await page.route('**/readings/batch', route => {
+    const headers = { 'x-server-time': String(Date.now()) };
+    return route.fulfill({ status: 500, headers, json: { code: 'serverError', message: 'No.' } });
+  });
+  await openApp(page, server);
+  await simulatorOf(page).addOwned(
+    owner,
+    { model: 'familyTemperature', logMs: 0 },
+    { name: 'Shed' },
+  );
+  await press(page, /^Shed/);
+  await press(page, 'History');
+  await pickUnit(page, 'Custom');
+  await press(page, 'Last 12 months');
+  await expect(chartOf(page).figure('Max')).toContainText('°C');
+
+  await press(page, 'Export');
+  await expect(page.getByRole('dialog')).toContainText('would be missing from the file');
+  await press(page, 'Export without them');
+  await expect(page.getByText('Exported 0 readings.')).toBeVisible();
 });

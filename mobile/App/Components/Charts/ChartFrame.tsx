@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import type { Plot } from '../../Helpers/Charts/plot';
 import { useFormat } from '../../Localization/FormatContext';
 import { timeWords } from '../../Localization/timeWords';
-import { space, usePalette, useTextScale } from '../../Theme';
+import { LARGE_TEXT, space, usePalette, useTextScale } from '../../Theme';
 import { AppText } from '../AppText';
 import { ChartAction } from './ChartAction';
 import { lineHeightOf, useLabelSize } from './ChartLabel';
@@ -21,8 +21,6 @@ const PHONE_WIDTH = 480;
 const AROUND_PLOT = 245;
 const LEAST_HEIGHT = 150;
 const NOTICE_HEIGHT = 88;
-/** From here on, a button beside the heading would break its words. */
-const LARGE_TEXT = 1.3;
 
 interface Props extends ChartProps {
   /** Of the plot, on a phone. */

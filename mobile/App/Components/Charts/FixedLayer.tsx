@@ -65,7 +65,8 @@ export function Guides({ plot, guides }: { plot: Plot; guides: Guide[] }) {
             style={{
               ...styles.guide,
               top: Math.max(-lineHeight / 2, Math.min(top, plot.height - lineHeight)),
-              backgroundColor: `${palette.page}D9`,
+              // Thin enough for a spike behind it to show.
+              backgroundColor: `${palette.page}99`,
             }}
           />
         );

@@ -29,7 +29,7 @@ export function BatteryChart({ sensor, view, caption }: PanelChartProps) {
   return (
     <LineChart
       {...{ view, load, caption, trace, quantity }}
-      title={t('charts.battery')}
+      title={t('charts.batteryLevel')}
       height={140}
     />
   );
