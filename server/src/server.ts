@@ -54,6 +54,18 @@ function createApp({ tls, trustProxy, logLevel }: Settings): FastifyInstance {
   return app;
 }
 
+const SHUTDOWN_GRACE_MS = 10_000;
+
+async function finishRequests(app: FastifyInstance) {
+  // A connection whose last request ends after this point would otherwise be kept alive.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+  await app.close().finally(() => {
+    clearInterval(sweep);
+    clearTimeout(cutOff);
+  });
+}
+
 /** A server with its database and routes, which does not listen yet. */
 export async function buildServer(options: ServerOptions): Promise<BuiltServer> {
   const { settings, clock = systemClock, print = console.log, extraFeatures = [] } = options;
@@ -75,7 +87,7 @@ export async function buildServer(options: ServerOptions): Promise<BuiltServer> 
     publicUrl: () => settings.publicUrl ?? server.url,
     onClose: stop => void stops.unshift(stop),
     async close() {
-      await app.close();
+      await finishRequests(app);
       for (const stop of stops.splice(0)) {
         await stop();
       }

@@ -3,6 +3,7 @@ import { zoneOffset } from './zoneOffset';
 
 const WEEK = 7 * DAY;
 const CACHED_WEEKS = 5000;
+const CACHED_ZONES = 100;
 
 interface WeekOffsets {
   before: number;
@@ -26,6 +27,9 @@ function offsetsOfWeek(week: number, timeZone: string): WeekOffsets {
 /** `zoneOffset` for many moments: it asks the slow calendar about each week only once. */
 export function offsetReader(timeZone: string): (at: number) => number {
   const weeks = weeksByZone.get(timeZone) ?? new Map<number, WeekOffsets>();
+  if (weeksByZone.size > CACHED_ZONES) {
+    weeksByZone.clear();
+  }
   weeksByZone.set(timeZone, weeks);
   return at => {
     const week = Math.floor(Math.max(at, 0) / WEEK);

@@ -2,8 +2,6 @@ import Sqlite from 'better-sqlite3';
 import { startServer, type BuiltServer } from '../server';
 import { readSettings, SetupError, type Settings } from '../settings';
 
-const SHUTDOWN_GRACE_MS = 10_000;
-
 /**
  * Two servers on one SQLite file would miss each other's events. The lock lasts as long as the
  * process, and the system frees it after a crash.
@@ -23,9 +21,6 @@ export function lockDatabase({ database }: Settings) {
 export function closeOnSignal(server: BuiltServer) {
   const stop = (signal: string) => {
     server.log.info({ signal }, 'Shutting down');
-    // A connection whose last request has just ended would otherwise be kept alive.
-    setInterval(() => server.app.server.closeIdleConnections(), 100).unref();
-    setTimeout(() => server.app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     return server.close();
   };
   // npm passes on the signal that the terminal has already sent, so a second one is ignored.
