@@ -14,6 +14,3 @@ export const size = {
 } as const;
 
 export const raised = { boxShadow: '0 3px 10px #00000047' } as const;
-
-/** Above this text scale, what stood side by side is stacked. */
-export const LARGE_TEXT = 1.3;

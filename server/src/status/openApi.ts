@@ -1,7 +1,7 @@
 import { toJsonSchema } from '@valibot/to-json-schema';
 import type { GenericSchema } from 'valibot';
 import { ErrorReply, type Route } from '@sensor-companion/core/api';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 // Checks that JSON Schema cannot express, such as a time zone's name, are left out.
 function jsonSchemaOf(schema: GenericSchema) {
@@ -40,7 +40,7 @@ export function openApiDocument(routes: readonly Route[]) {
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Smart Sensor Companion', version },
+    info: { title: 'Smart Sensor Companion', version: manifest.version },
     paths,
     components: {
       schemas: { Error: jsonSchemaOf(ErrorReply) },

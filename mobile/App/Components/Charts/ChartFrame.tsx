@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import type { Plot } from '../../Helpers/Charts/plot';
 import { useFormat } from '../../Localization/FormatContext';
 import { timeWords } from '../../Localization/timeWords';
-import { LARGE_TEXT, space, usePalette, useTextScale } from '../../Theme';
+import { space, useIsTextLarge, usePalette, useTextScale } from '../../Theme';
 import { AppText } from '../AppText';
 import { ChartAction } from './ChartAction';
 import { lineHeightOf, useLabelSize } from './ChartLabel';
@@ -47,7 +47,8 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
   const span = words.span(view.range);
   const isEmpty = emptyText !== undefined;
   const textScale = useTextScale();
-  const isTextLarge = textScale > LARGE_TEXT;
+  // A button beside a large heading would break its words.
+  const isTextLarge = useIsTextLarge();
   const grown = Math.min(
     chart.height * Math.max(1, width / PHONE_WIDTH),
     chart.height * MOST_GROWTH,
