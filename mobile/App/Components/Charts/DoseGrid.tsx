@@ -13,7 +13,7 @@ import { useLabelSize } from './ChartLabel';
 import { SWATCH } from './Legend';
 import type { ChartProps, Drawing } from './types';
 
-export const doseOutcomes = ['taken', 'late', 'missed', 'pending'] as const;
+const doseOutcomes = ['taken', 'late', 'missed', 'pending'] as const;
 export type DoseOutcome = (typeof doseOutcomes)[number];
 
 export interface DoseMark {

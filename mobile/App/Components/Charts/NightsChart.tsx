@@ -18,7 +18,7 @@ const WHOLE_LANE = 1;
 /** Waking is a notch, since its colour is about as light as that of light sleep. */
 const LANE_WIDTHS = [0.4, 1, 1];
 
-export interface NightColumn extends TimeRange {
+interface NightColumn extends TimeRange {
   spans: LaneSpan[];
   read(): Readout;
 }

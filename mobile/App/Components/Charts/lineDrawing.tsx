@@ -29,7 +29,7 @@ export const comparisonLooks = [
   { tone: 'text', dash: '9 3 2 3' },
 ] as const;
 
-export interface LineScene {
+interface LineScene {
   /** Unique among the charts on a page. */
   id: string;
   trace: Trace;

@@ -11,7 +11,7 @@ import {
 } from 'date-fns';
 
 export const periodUnits = ['day', 'week', 'month', 'custom'] as const;
-export type PeriodUnit = (typeof periodUnits)[number];
+type PeriodUnit = (typeof periodUnits)[number];
 type CalendarUnit = Exclude<PeriodUnit, 'custom'>;
 
 /** Whole days of the phone's own time zone. A day is 23 or 25 hours long when the clock changes. */

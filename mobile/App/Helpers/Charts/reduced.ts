@@ -87,6 +87,9 @@ const heardIn = ({ firstAt, lastAt }: SpanningBucket): TimeRange => ({
 const sharedMs = (one: TimeRange, other: TimeRange) =>
   Math.min(one.to, other.to) - Math.max(one.from, other.from);
 
+/** Much pinching leaves many small series in the cache, which would add little but time. */
+const MOST_PATCHES = 12;
+
 /**
  * Stands in while a range loads or cannot be fetched. It takes the cached series that shows most of
  * the range, the finest of equals, fills the rest from the others, and adds this phone's readings.
@@ -99,6 +102,7 @@ export function patchedSeries(
   const parts = cached
     .filter(part => overlaps(part, request))
     .sort((a, b) => sharedMs(b, request) - sharedMs(a, request) || a.stepMs - b.stepMs)
+    .slice(0, MOST_PATCHES)
     .map(part => joinSeries(part, own));
   const covered: TimeRange[] = [];
   const isFree = (span: TimeRange) => !covered.some(taken => overlaps(taken, span));

@@ -3,7 +3,7 @@ import { textWidth } from './textWidth';
 
 export type TickStyle = 'time' | 'hour' | 'weekday' | 'day' | 'month' | 'year';
 
-export interface TimeTick {
+interface TimeTick {
   at: number;
   label: string;
   /** The label's box, which lies wholly inside the axis. */
@@ -70,7 +70,7 @@ const STEPS = [
   ...[1, 2, 5, 10, 20, 50].map(years),
 ];
 
-export interface TickOptions {
+interface TickOptions {
   width: number;
   fontSize: number;
   label(at: number, style: TickStyle): string;

@@ -10,7 +10,7 @@ import { rangeQuery } from './historyCache';
 /** A typical row. The server streams a file, so its size is not known until the end. */
 const ROW_BYTES = 52;
 
-export interface ExportRequest {
+interface ExportRequest {
   sensorId: string;
   range: TimeRange;
   timeZone: string;
