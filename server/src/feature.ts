@@ -8,7 +8,7 @@ import type { StoredSensor } from './sensors/store';
 import type { Settings } from './settings';
 
 /** Steps that one feature adds to another's transaction. They run in the order of the features. */
-export class Hook<Subject> {
+class Hook<Subject> {
   private readonly steps: ((tx: Transaction, subject: Subject) => Promise<void>)[] = [];
 
   add(step: (tx: Transaction, subject: Subject) => Promise<void>) {

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, offsetReader, SECOND, type TimeRange } from '../time';
 
 /** The widths that a bucket can have. Past the last they double. */
-export const bucketSteps = [
+const bucketSteps = [
   ...[1, 2, 5, 10, 15, 30].map(seconds => seconds * SECOND),
   ...[1, 2, 5, 10, 15, 30].map(minutes => minutes * MINUTE),
   ...[1, 2, 3, 6, 12].map(hours => hours * HOUR),

@@ -51,12 +51,6 @@ export const summaryOf = ({ at, value, intervalSec = 0 }: Point): Summary => ({
   gaps: 0,
 });
 
-export const lastPointOf = ({ lastAt, last, intervalSec }: Summary): Point => ({
-  at: lastAt,
-  value: last,
-  intervalSec,
-});
-
 /** Lengthens `run`, in place, by the run that follows it. Without one, it gives a copy of `next`. */
 export function extend(run: Summary | undefined, next: Summary): Summary {
   if (!run) {

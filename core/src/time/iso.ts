@@ -12,7 +12,7 @@ export function parseIsoTime(text: string): number {
   return day > 28 && new Date(text.slice(0, 10)).getUTCDate() !== day ? NaN : Date.parse(text);
 }
 
-const SECONDS_IN_UTC = /^.{14}[0-5]\d:[0-5]\d\.\d{3}Z$/;
+const SECONDS_IN_UTC = /^.{11}(?!24).{3}[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 /** `parseIsoTime` for many times in order. Within one hour it reads only the last digits. */
 export function isoReader(): (text: string) => number {

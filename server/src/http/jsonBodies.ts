@@ -17,10 +17,11 @@ function hasTooManyValues(json: string): boolean {
 export function acceptJsonBodies(app: FastifyInstance) {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>(
+  app.addContentTypeParser<Buffer>(
     'application/json',
-    { parseAs: 'string' },
-    (request, json, done) => {
+    { parseAs: 'buffer' },
+    (request, bytes, done) => {
+      const json = bytes.toString();
       if (json === '') {
         done(null, undefined);
       } else if (hasTooManyValues(json)) {
