@@ -32,6 +32,7 @@ export interface Settings {
 
 export const DATABASE_FILE = 'sensors.db';
 export const KEY_FILE = 'secret.key';
+const KEY_CHARACTERS = 32;
 
 const urlOf = (scheme: RegExp, example: string) => {
   const message = `must be an address such as ${example}`;
@@ -58,7 +59,12 @@ const Environment = v.object({
   DATABASE_URL: urlOf(/^postgres(ql)?:/i, 'postgres://user:password@host/database'),
   SMTP_URL: urlOf(/^smtps?:/i, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: v.optional(v.string()),
-  SECRET_KEY: v.optional(v.pipe(v.string(), v.minLength(32, 'must have at least 32 characters'))),
+  SECRET_KEY: v.optional(
+    v.pipe(
+      v.string(),
+      v.minLength(KEY_CHARACTERS, `must have at least ${KEY_CHARACTERS} characters`),
+    ),
+  ),
   TLS_CERT: v.optional(v.string()),
   TLS_KEY: v.optional(v.string()),
   TRUST_PROXY: v.optional(v.string()),
@@ -115,7 +121,11 @@ function keptSecretKey(dataDir: string): string {
   if (!existsSync(file)) {
     writeFileSync(file, randomBytes(32).toString('base64url'), { mode: 0o600, flush: true });
   }
-  return readFileSync(file, 'utf8').trim();
+  const key = readFileSync(file, 'utf8').trim();
+  if (key.length < KEY_CHARACTERS) {
+    throw new SetupError(`${file} is damaged. Restore it, or delete it and sign everyone out.`);
+  }
+  return key;
 }
 
 function readTls({ TLS_CERT, TLS_KEY }: Environment): Settings['tls'] {

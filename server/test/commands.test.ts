@@ -78,6 +78,12 @@ test.each([
   expect(() => readSettings({ DATA_DIR: folderForTest(), ...env })).toThrow(words);
 });
 
+test('a key file that a full disk left empty is never used', () => {
+  const DATA_DIR = folderForTest();
+  writeFileSync(join(DATA_DIR, 'secret.key'), '');
+  expect(() => readSettings({ DATA_DIR })).toThrow('damaged');
+});
+
 test('a database from a newer release is refused, not changed', async () => {
   const settings = { database: { file: join(folderForTest(), 'test.db') } };
   const newer = { migrations: { '999-later': async () => {} }, register() {} };
