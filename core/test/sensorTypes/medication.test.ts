@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { MedSchedule } from '../../src/sensorTypes';
 import { DAY, HOUR, MINUTE, toIso } from '../../src/time';
-import { at, watchSensor } from '../support/watchedSensor';
+import { at, watchSensor } from '../support/sensorWithRecords';
 
 const MIDNIGHT = at('2027-01-04T00:00:00Z');
 const EIGHT = MIDNIGHT + 8 * HOUR;

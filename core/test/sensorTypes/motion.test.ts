@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR, SECOND } from '../../src/time';
-import { at, watchSensor } from '../support/watchedSensor';
+import { at, watchSensor } from '../support/sensorWithRecords';
 
 const START = at('2027-01-04T12:00:00Z');
 const second = count => START + count * SECOND;

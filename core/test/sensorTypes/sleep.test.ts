@@ -9,7 +9,7 @@ import {
   wakeWindowsIn,
 } from '../../src/sensorTypes';
 import { DAY, HOUR, MINUTE, toIso } from '../../src/time';
-import { at } from '../support/watchedSensor';
+import { at } from '../support/sensorWithRecords';
 
 const BED = at('2027-01-04T23:00:00Z');
 const minute = count => BED + count * MINUTE;
