@@ -77,6 +77,17 @@ it('lists doses for all time from the first schedule on, and corrects one by a l
   expect((await records({ from: 0, to: Date.UTC(9999, 0) })).length).toBeLessThan(50);
 });
 
+it('joins months of presence readings into one span', async () => {
+  const { server, sensor, records } = await household('finder');
+  const range = { from: server.clock.now() - 80 * DAY, to: server.clock.now() };
+  await sensor.upload(
+    samplesEvery(300, range, () => 1).map(sample => ({ ...sample, kind: 'presence' })),
+  );
+  expect(await records()).toEqual([
+    { start: toIso(range.from), end: toIso(range.to), inRange: true },
+  ]);
+});
+
 it('tells who armed a guard and when', async () => {
   const { server, owner, sensor, records } = await household('motion');
   const member = await server.signIn('member@example.org', { invitedBy: owner });

@@ -26,8 +26,6 @@ const Witness = v.object({
   place: v.fallback(v.optional(Place), undefined),
 });
 
-export const witnessOf = ({ extra = {} }: Pick<Sample, 'extra'>) => v.parse(Witness, extra);
-
 export const contactLossAlert = (lostAt: number): Alert => ({
   episode: `lost:${lostAt}`,
   at: lostAt + CONTACT_GRACE,
@@ -68,7 +66,7 @@ export function noteWord(
   reading: Omit<Sample, 'kind'>,
 ): RuleOutcome<ContactState> {
   const { at } = reading;
-  const { deviceId, steady, place } = witnessOf(reading);
+  const { deviceId, steady, place } = v.parse(Witness, reading.extra ?? {});
   const before = state.phones[deviceId];
   if (before && before.at >= at) {
     return undefined;

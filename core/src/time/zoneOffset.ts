@@ -1,5 +1,8 @@
 import { SECOND } from './durations';
 
+/** A zone has many spellings, and a request may send any of them. */
+const CACHED_FORMATS = 500;
+
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 function formatIn(timeZone: string): Intl.DateTimeFormat {
@@ -15,6 +18,9 @@ function formatIn(timeZone: string): Intl.DateTimeFormat {
       minute: 'numeric',
       second: 'numeric',
     });
+  if (formats.size > CACHED_FORMATS) {
+    formats.clear();
+  }
   formats.set(timeZone, format);
   return format;
 }

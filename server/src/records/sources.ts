@@ -1,10 +1,26 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { limits, type Sample } from '@sensor-companion/core/model';
 import type { RecordKind, RecordSources } from '@sensor-companion/core/sensorTypes';
 import type { TimeRange } from '@sensor-companion/core/time';
 import { findConfigHistory } from '../alerts/configHistory';
 import type { Source } from '../database/plainSql';
 import { readRange } from '../readings/rows';
-import { trackOf } from '../readings/track';
+import { trackOf, type Track } from '../readings/track';
 import type { StoredSensor } from '../sensors/store';
+
+/** A page at a time, so that years of one household's readings do not stall the others. */
+async function readInTurns(track: Track, { from, to }: TimeRange): Promise<Sample[]> {
+  const pages: Sample[][] = [];
+  for (let start = from; ; await letOthersRun()) {
+    const page = await readRange(track, { from: start, to }, { limit: limits.pageRows });
+    const last = page[limits.pageRows - 1];
+    pages.push(page);
+    if (!last) {
+      return ([] as Sample[]).concat(...pages);
+    }
+    start = last.at + 1;
+  }
+}
 
 /** All that the records of a range are derived from. */
 export async function readSources(
@@ -27,6 +43,6 @@ export async function readSources(
     edits: edits.map(({ at, change }) => ({ at, change: JSON.parse(change) })),
     // To the present, since only a later version says when an earlier one ended.
     configHistory: await findConfigHistory(source.db, sensor.id, { from: range.from }),
-    readings: readingKind ? await readRange(trackOf(source, sensor, readingKind), range) : [],
+    readings: readingKind ? await readInTurns(trackOf(source, sensor, readingKind), range) : [],
   };
 }

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { presenceValue, type Sample } from '../../model';
 import { toIso } from '../../time';
-import { witnessOf } from '../contactLoss';
 import { Moment, type RecordKind } from '../records';
 import { LONGEST_UNCONFIRMED_STATE, stateHoldsFor, stateSpans } from '../stateSpans';
 
@@ -10,12 +9,13 @@ export type PresenceSpan = v.InferOutput<typeof PresenceSpan>;
 
 /** Each phone reports for itself; the tag is in range while any of them hears it. */
 function asHousehold(readings: readonly Sample[]): Sample[] {
-  const heardUntil = new Map<string, number>();
+  // Years of readings pass through here, so `extra` is not parsed and most are not copied.
+  const heardUntil = new Map<unknown, number>();
   return readings.map(reading => {
     const hears = reading.value === presenceValue.inRange;
-    heardUntil.set(witnessOf(reading).deviceId, hears ? reading.at + stateHoldsFor(reading) : 0);
-    const heard = Math.max(...heardUntil.values()) > reading.at;
-    return { ...reading, value: heard ? presenceValue.inRange : presenceValue.outOfRange };
+    heardUntil.set(reading.extra?.deviceId, hears ? reading.at + stateHoldsFor(reading) : 0);
+    const anotherHears = !hears && Math.max(...heardUntil.values()) > reading.at;
+    return anotherHears ? { ...reading, value: presenceValue.inRange } : reading;
   });
 }
 
