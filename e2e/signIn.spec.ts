@@ -4,7 +4,7 @@ import { expect, expectAccessible, openApp, test as base } from './support/test'
 
 const test = base.extend({
   // Playwright reads a fixture's needs from this pattern, even when there are none.
-   
+
   mailbox: async ({}, provide) => {
     const mailbox = await startMailbox();
     await provide(mailbox);

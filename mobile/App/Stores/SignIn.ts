@@ -15,7 +15,8 @@ export function useTypedEmail() {
 export const useServerUrl = () => useObservable(useRuntime().sessionKeeper.serverUrl);
 
 /** Whether the last session was ended by the server, not by the user. */
-export const useWasRevoked = () => useObservable(useRuntime().sessionKeeper.lastEnding) === 'revoked';
+export const useWasRevoked = () =>
+  useObservable(useRuntime().sessionKeeper.lastEnding) === 'revoked';
 
 export const useChooseServer = () => useMutation({ mutationFn: useRuntime().signIn.chooseServer });
 
