@@ -121,6 +121,12 @@ export async function pageOfNotifications(
 export async function pushedSince(db: Queries, { accountId, deviceId }: Caller, since: number) {
   const rows = await ofAccount(db, accountId)
     .where('pushedAt', '>=', since - POLL_OVERLAP_MS)
+    // The overlap must not reach back past the sign-in.
+    .where(
+      'pushedAt',
+      '>=',
+      db.selectFrom('devices').select('signedInAt').where('id', '=', deviceId),
+    )
     .where(({ eb, or }) => or([eb('deviceId', 'is', null), eb('deviceId', '=', deviceId)]))
     .orderBy('pushedAt', 'desc')
     .orderBy('key', 'desc')

@@ -54,7 +54,7 @@ export async function enrolDevice(
     );
   }
   const tokens = { tokenSalt: randomSecret(), generation: 0, generationUsedAt: now };
-  const fields = { name, platform, lastActiveAt: now, ...tokens };
+  const fields = { name, platform, signedInAt: now, lastActiveAt: now, ...tokens };
   await tx.db
     .insertInto('devices')
     .values({ id, userId, ...fields })

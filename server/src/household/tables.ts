@@ -20,6 +20,7 @@ declare module '../database/types' {
       name: string;
       platform: string;
       pushToken: string | null;
+      signedInAt: number;
       lastActiveAt: number;
       /** Part of every token's signature, and new at each sign-in. */
       tokenSalt: string;
@@ -54,6 +55,7 @@ export const createHouseholdTables: Migration = async ({ schema }) => {
     .addColumn('name', 'text', required)
     .addColumn('platform', 'text', required)
     .addColumn('pushToken', 'text', column => column.unique())
+    .addColumn('signedInAt', 'bigint', required)
     .addColumn('lastActiveAt', 'bigint', required)
     .addColumn('tokenSalt', 'text', required)
     .addColumn('generation', 'integer', required)

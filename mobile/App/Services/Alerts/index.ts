@@ -1,8 +1,8 @@
 import type { Notification, Sensor, SensorSample } from '@sensor-companion/core/model';
 import { LATE_AFTER_MS, type UpcomingAlert, type Alert } from '@sensor-companion/core/rules';
-import type { Clock, Stop } from '@sensor-companion/core/time';
+import type { Stop } from '@sensor-companion/core/time';
 import type { Emitter, Observable } from '../../Helpers/emitter';
-import type { Api } from '../Api';
+import type { Api, CorrectedClock } from '../Api';
 import type { SensorCache } from '../Cache';
 import type { LinkStatus } from '../Collector/Collector';
 import type { Device } from '../Device/Device';
@@ -13,7 +13,7 @@ import { createPresenter } from './presenter';
 
 interface Dependencies {
   api: Api;
-  clock: Clock;
+  clock: CorrectedClock;
   device: Pick<Device, 'storage' | 'notifications' | 'locale'>;
   session: Pick<Session, 'userId' | 'deviceId'>;
   sensors: SensorCache;

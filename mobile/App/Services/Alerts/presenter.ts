@@ -7,9 +7,10 @@ import {
   type UpcomingAlert,
 } from '@sensor-companion/core/rules';
 import { ruleOf } from '@sensor-companion/core/sensorTypes';
-import { HOUR, SECOND, type Clock } from '@sensor-companion/core/time';
+import { HOUR, SECOND } from '@sensor-companion/core/time';
 import { createObservable, type Observable } from '../../Helpers/emitter';
 import { i18n } from '../../Localization/i18n';
+import type { CorrectedClock } from '../Api';
 import type { SensorCache } from '../Cache';
 import type { Device } from '../Device/Device';
 import type { Notice } from '../Device/Notifications';
@@ -24,7 +25,7 @@ type Foresight = Partial<Record<'rules' | 'phone', UpcomingAlert[]>>;
 
 interface Dependencies {
   device: Pick<Device, 'notifications' | 'locale'>;
-  clock: Clock;
+  clock: CorrectedClock;
   sensors: SensorCache;
   ledger: Ledger;
 }
@@ -76,12 +77,13 @@ export function createPresenter({ device, clock, sensors, ledger }: Dependencies
   async function plan(sensorId: string) {
     const sensor = sensors.find(sensorId);
     const notices = sensor ? noticesToCome(sensor) : [];
-    const fingerprint = JSON.stringify(notices);
+    const forOs = notices.map(notice => ({ ...notice, at: clock.toPhoneTime(notice.at) }));
+    const fingerprint = JSON.stringify(forOs);
     const matters = notices.length > 0 || ledger.hasScheduled(sensorId);
     if (matters && fingerprint !== planned.get(sensorId)) {
       planned.set(sensorId, fingerprint);
       ledger.setScheduled(sensorId, Object.fromEntries(notices.map(({ id, at }) => [id, at])));
-      await notifications.schedule(`alerts/${sensorId}`, notices).catch(() => {
+      await notifications.schedule(`alerts/${sensorId}`, forOs).catch(() => {
         planned.delete(sensorId);
         ledger.setScheduled(sensorId, {});
       });

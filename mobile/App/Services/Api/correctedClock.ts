@@ -7,6 +7,8 @@ const KEY = 'clockError.v1';
 const TOLERANCE_MS = 2 * SECOND;
 
 export interface CorrectedClock extends Clock {
+  /** What the phone's own clock will show at that time. The OS schedules by it. */
+  toPhoneTime(at: number): number;
   restore(): Promise<void>;
   /** Compares with the server, whose reply came `roundTripMs` after the request left. */
   compare(serverNow: number, roundTripMs: number): void;
@@ -18,6 +20,7 @@ export function createCorrectedClock(phone: Clock, storage: KeyValueStore): Corr
   return {
     now: () => phone.now() + offsetMs,
     after: (delayMs, run) => phone.after(delayMs, run),
+    toPhoneTime: at => at - offsetMs,
     async restore() {
       offsetMs = Number(await storage.getItem(KEY)) || 0;
     },

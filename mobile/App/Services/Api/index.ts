@@ -1,4 +1,4 @@
 export { createApi, type Api } from './api';
 export { ApiError, isRefusal } from './ApiError';
-export { createCorrectedClock } from './correctedClock';
+export { createCorrectedClock, type CorrectedClock } from './correctedClock';
 export { startReconnection } from './reconnection';

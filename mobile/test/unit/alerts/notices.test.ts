@@ -115,6 +115,27 @@ test('a reminder is left with the OS, and shows once whether or not the app runs
   await expect.poll(() => phone.os.scheduled.get()).toEqual([]);
 });
 
+test.each([-10, 10])('a phone whose clock is %i min off is reminded on time', async minutes => {
+  const config = { times: ['13:00'], timeZone: 'UTC' };
+  const { clock, addPhone } = await arrangeHousehold({ type: 'medication', config });
+  const phone = await addPhone({ clock: { ...clock, now: () => clock.now() + minutes * MINUTE } });
+  await expect.poll(() => phone.os.scheduled.get().length).toBeGreaterThan(0);
+  phone.runtime.stop();
+  await clock.advance(Date.parse('2027-01-04T13:29:00Z') - clock.now());
+  expect(phone.told()).toEqual([]);
+  await clock.advance(2 * MINUTE);
+  expect(phone.told()).toHaveLength(1);
+});
+
+test('a phone is not told of an alert from just before it signed in', async () => {
+  const { clock, sensor, addPhone } = await arrangeHousehold();
+  await sensor.upload([{ at: clock.now(), value: 26 }]);
+  await clock.advance(5 * SECOND);
+  const phone = await addPhone();
+  await phone.caughtUp();
+  expect(phone.told()).toEqual([]);
+});
+
 test('signing out clears the shade and what the alerts have stored', async () => {
   const phone = await (await arrangeHousehold()).addPhone();
   const { sessionKeeper, storage } = phone.runtime;
