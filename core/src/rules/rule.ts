@@ -44,8 +44,6 @@ export interface Rule<State = unknown, Config = JsonObject> {
   kinds?: readonly ReadingKind[];
   /** A rule is on, with no limits, delay or quiet hours, unless this says otherwise. */
   defaults?: Partial<Omit<AlertRule, 'event'>>;
-  /** Its alerts sound through quiet hours, as an alarm must. */
-  ignoresQuietHours?: true;
   /**
    * i18next templates over the alert's values and `at`, with the formats `temperature`, `limit`,
    * `time` and `dateTime`. Where there is a `<key>_late`, it words an alert raised late.

@@ -34,7 +34,7 @@ export function RuleFields({ type, rule, ...form }: SettingsFieldsProps & Owner)
       {(values.enabled || hasError) && (
         <View style={styles.nested}>
           {OwnFields && <OwnFields {...form} />}
-          {!rule.ignoresQuietHours && <QuietHoursField {...form} rule={values} ruleName={name} />}
+          <QuietHoursField {...form} rule={values} ruleName={name} />
         </View>
       )}
     </View>

@@ -1,5 +1,5 @@
-import type { Notification, Sensor, SensorSample } from '@sensor-companion/core/model';
-import { LATE_AFTER_MS, type UpcomingAlert, type Alert } from '@sensor-companion/core/rules';
+import type { Notification, SensorSample } from '@sensor-companion/core/model';
+import { LATE_AFTER_MS, type UpcomingAlert } from '@sensor-companion/core/rules';
 import type { Stop } from '@sensor-companion/core/time';
 import type { Emitter, Observable } from '../../Helpers/emitter';
 import type { Api, CorrectedClock } from '../Api';
@@ -104,8 +104,6 @@ export function startAlerts({ api, clock, device, session, sensors, readings }: 
     receive: (notification: Notification) => whenReady(() => void receive(notification)),
     /** Whether the reading would change a rule's state, and so must not be thinned away. */
     wouldChange: rules.wouldChange,
-    raise: (sensorId: Sensor['id'], event: string, alert: Alert) =>
-      whenReady(() => void presenter.present({ ...alert, sensorId, event, late: false }, 'phone')),
     /** Has the OS show these if the app is not running then. Replaces the sensor's earlier list. */
     schedule: (sensorId: string, upcoming: UpcomingAlert[]) =>
       whenReady(() => void presenter.schedule(sensorId, { phone: upcoming })),

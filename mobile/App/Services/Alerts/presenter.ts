@@ -40,11 +40,10 @@ export function createPresenter({ device, clock, sensors, ledger }: Dependencies
   let word = wordingForLocale();
 
   function isWanted(sensor: Sensor, event: string, at: number): boolean {
-    const rule = ruleOf(sensor.type, event);
     const settings = sensor.rules.find(each => each.event === event);
     const isQuiet = settings && isQuietAt(settings, at, locale.get().timeZone);
     const isMuted = at < (ledger.mutes()[sensor.id] ?? 0);
-    return sensor.notifications && (rule?.ignoresQuietHours ?? !(isQuiet || isMuted));
+    return sensor.notifications && !isQuiet && !isMuted;
   }
 
   function noticeOf(sensor: Sensor, alert: SensorAlert, fallback = alert.message): Notice {
