@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { MINUTE, SECOND } from '@sensor-companion/core/time';
 import { describe, expect, it } from 'vitest';
-import { startHome } from './support/homeWithSensors';
+import { startHome } from './support/sensorHome';
 
 const folder = new URL('../../../shared/data/recordings/sleep/', import.meta.url);
 const EPOCH = 30 * SECOND;

@@ -1,9 +1,17 @@
-import { listSensors } from '@sensor-companion/core/api';
+import {
+  addSensor,
+  changeSettings,
+  listNotifications,
+  listRecords,
+  listSensors,
+} from '@sensor-companion/core/api';
+import { presetChange, sensorTypeOf } from '@sensor-companion/core/sensorTypes';
 import { DAY, SECOND } from '@sensor-companion/core/time';
+import { createManualClock } from '../../../core/test/support/manualClock';
 import { serverForTest } from '../../../server/test/support';
 import { historyOf } from '../../../server/test/support/history';
 import { createPairingFlow } from '../../App/Services/Pairing/flow';
-import { createWorld } from '../../App/Services/Simulator';
+import { asSensor, createWorld } from '../../App/Services/Simulator';
 import { createMemoryDevice } from './memoryDevice';
 import { trackRequests } from './requests';
 import { signAppIn, startApp } from './testApp';
@@ -11,9 +19,9 @@ import { signAppIn, startApp } from './testApp';
 export const IOS = { name: 'ios', version: 26 };
 
 /** A server, simulated sensors and any number of phones of one household, on one manual clock. */
-export async function createSensorHome({ seed = 1 } = {}) {
-  const server = await serverForTest();
-  const { clock } = server;
+export async function createSensorHome({ seed = 1, now = undefined } = {}) {
+  const clock = createManualClock(now);
+  const server = await serverForTest({ clock });
   const world = createWorld(clock, { seed });
   const owner = await server.signIn();
   const requests = trackRequests();
@@ -35,22 +43,42 @@ export async function createSensorHome({ seed = 1 } = {}) {
     }
   }
 
-  async function launch(device, radio, phoneClock) {
-    const runtime = await startApp(server, { device, link: radio.link, clock: phoneClock });
-    requests.of(runtime.api);
-    const household = runtime.household.get() ?? (await signAppIn(runtime, server));
-    await household.sensors.refresh();
-    const { sensors, collector } = household;
+  async function addPhone({ os = undefined, prepare = undefined, clockErrorMs = 0, locale = {} }) {
+    const device = createMemoryDevice({ clock, locale });
+    if (os) {
+      device.phone.os.set(os);
+    }
+    const radio = world.createPhone({ pretend: device.phone });
+    const phoneClock = { after: clock.after, now: () => clock.now() + clockErrorMs };
+    prepare?.({ ...device.phone, radio });
+
+    async function launch() {
+      const runtime = await startApp(server, { device, link: radio.link, clock: phoneClock });
+      requests.of(runtime.api);
+      const household = runtime.household.get() ?? (await signAppIn(runtime, server));
+      await household.sensors.refresh();
+      household.readings.subscribe(reading => phone.readings.push(reading));
+      household.collector.statuses.subscribe(all =>
+        Object.values(all).forEach(({ lostAt }) => lostAt !== null && phone.losses.add(lostAt)),
+      );
+      return Object.assign(phone, { runtime, household });
+    }
+
     const phone = {
-      runtime,
-      household,
+      runtime: null,
+      household: null,
       device,
       radio,
       readings: [],
       /** When each loss of contact happened. */
       losses: new Set(),
-      status: sensor => collector.statuses.get()[sensor.id],
-      startFlow: () => createPairingFlow({ ...runtime, sensors, collector }),
+      /** Each notice that it has shown, with when. */
+      notices: [],
+      status: sensor => phone.household.collector.statuses.get()[sensor.id],
+      startFlow() {
+        const { sensors, collector } = phone.household;
+        return createPairingFlow({ ...phone.runtime, sensors, collector });
+      },
       /** The row of a simulated device, once it has been heard. */
       async rowOf(flow, simulated) {
         const find = () => flow.rows.get().find(({ key }) => key === radio.localIdOf(simulated));
@@ -65,19 +93,25 @@ export async function createSensorHome({ seed = 1 } = {}) {
         await until(() => flow.state.get().step === 'naming');
         await flow.save({ type: row.type, name: simulated.id, ...choice });
         await pass(SECOND);
-        return sensors.find(flow.state.get().sensorId);
+        return phone.household.sensors.find(flow.state.get().sensorId);
       },
-      async restart() {
-        runtime.stop();
+      /** Kills the app, does something meanwhile, and starts it again. */
+      async restart(meanwhile = () => {}) {
+        phone.runtime.stop();
         await requests.settled();
-        return launch(device, radio, phoneClock);
+        await meanwhile();
+        return launch();
       },
     };
-    household.readings.subscribe(reading => phone.readings.push(reading));
-    collector.statuses.subscribe(all =>
-      Object.values(all).forEach(({ lostAt }) => lostAt !== null && phone.losses.add(lostAt)),
-    );
-    return phone;
+
+    device.phone.history.subscribe(history => {
+      const [notice, last] = [history.at(-1), phone.notices.at(-1)];
+      // Showing an id again in the same moment replaces the notice.
+      if (last?.id !== notice.id || last.at !== clock.now()) {
+        phone.notices.push({ ...notice, at: clock.now() });
+      }
+    });
+    return launch();
   }
 
   return {
@@ -87,15 +121,7 @@ export async function createSensorHome({ seed = 1 } = {}) {
     owner,
     pass,
     until,
-    async phone({ os = undefined, prepare = undefined, clockErrorMs = 0 } = {}) {
-      const device = createMemoryDevice({ clock });
-      if (os) {
-        device.phone.os.set(os);
-      }
-      const radio = world.createPhone({ pretend: device.phone });
-      prepare?.({ ...device.phone, radio });
-      return launch(device, radio, { after: clock.after, now: () => clock.now() + clockErrorMs });
-    },
+    phone: (options = {}) => addPhone(options),
     sensorsOnServer: async () => (await owner.call(listSensors)).sensors,
     async stored(phone, sensor, kind) {
       await phone.household.uploader.flush();
@@ -105,7 +131,7 @@ export async function createSensorHome({ seed = 1 } = {}) {
   };
 }
 
-/** One phone that has just added one simulated sensor. */
+/** One phone that has just added one simulated sensor through Add Sensor. */
 export async function withSensor(options, { choice = {}, ...phoneOptions } = {}) {
   const home = await createSensorHome();
   const phone = await home.phone(phoneOptions);
@@ -115,6 +141,61 @@ export async function withSensor(options, { choice = {}, ...phoneOptions } = {})
   const contact = (of = phone) => of.status(sensor).contact;
   const state = async () => (await home.sensorsOnServer())[0].state;
   return { home, phone, simulated, sensor, contact, state };
+}
+
+const STEP_MS = 5 * SECOND;
+
+/** A home with one phone, whose sensors come ready set up: for following them through a day. */
+export async function startHome(now, locale = {}) {
+  const home = await createSensorHome({ now });
+  const phone = await home.phone({ locale });
+  const { clock, owner, world } = home;
+  const { device, radio, notices } = phone;
+  const pass = ms => home.pass(ms, STEP_MS);
+
+  async function add(model, { type = undefined, preset = undefined, ...settings } = {}) {
+    const simulated = world.add({ model, logMs: 0 });
+    const found = { ...asSensor(simulated), ...(type && { type }) };
+    const chosen = sensorTypeOf(found.type).presets.find(({ id }) => id === preset);
+    const setup = chosen && presetChange(chosen, { unit: 'celsius', ...device.locale.get() });
+    const config = { ...setup?.config, ...settings.config };
+    const body = { ...found, name: model, ...setup, ...settings, config };
+    const added = await phone.runtime.api.call(addSensor, { body });
+    phone.household.sensors.put(added);
+    await pass(2 * STEP_MS);
+
+    const history = historyOf(owner, added);
+    const around = () => ({ from: clock.now() - 2 * DAY, to: clock.now() + 1 });
+    return {
+      id: added.id,
+      simulated,
+      shown: () => phone.household.sensors.find(added.id),
+      readings: kind => history.readings({ ...around(), kind }),
+      records: async () => (await owner.call(listRecords, history.queryFor(around()))).records,
+      notifications: async () =>
+        (await owner.call(listNotifications, { query: { sensorId: added.id } })).notifications,
+      async change(change) {
+        await owner.call(changeSettings, { params: { sensorId: added.id }, body: change });
+        await phone.household.sensors.refresh();
+        await pass(SECOND);
+      },
+    };
+  }
+
+  return {
+    ...home,
+    device,
+    radio,
+    notices,
+    add,
+    pass,
+    passTo: time => pass(new Date(time).getTime() - clock.now()),
+    get runtime() {
+      return phone.runtime;
+    },
+    household: () => phone.household,
+    restartApp: meanwhile => phone.restart(meanwhile).then(() => pass(STEP_MS)),
+  };
 }
 
 export const ofKind = (phone, wanted) => phone.readings.filter(({ kind }) => kind === wanted);

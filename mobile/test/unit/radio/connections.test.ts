@@ -54,13 +54,13 @@ describe('staying connected', () => {
 
   test('reconnects at start without a screen, one sensor at a time', async () => {
     const home = await createSensorHome();
-    let phone = await home.phone();
+    const phone = await home.phone();
     const sensors = [];
     for (const model of ['familyButton', 'thermometer', 'itag']) {
       sensors.push(await phone.add(home.world.add({ model })));
     }
     await home.pass(10 * SECOND);
-    phone = await phone.restart();
+    await phone.restart();
     let mostAtOnce = 0;
     await home.until(() => {
       mostAtOnce = Math.max(mostAtOnce, phone.radio.open().attempts);

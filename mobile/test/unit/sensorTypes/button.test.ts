@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@sensor-companion/core/time';
 import { describe, expect, it } from 'vitest';
-import { startHome } from '../../support/homeWithSensors';
+import { startHome } from '../../support/sensorHome';
 
 const NOON = '2027-01-04T12:00:00Z';
 

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '@sensor-companion/core/time';
 import { describe, expect, it } from 'vitest';
-import { startHome } from '../../support/homeWithSensors';
+import { startHome } from '../../support/sensorHome';
 
 const NOON = '2027-01-04T12:00:00Z';
 const STATION = { latitude: 60.1719, longitude: 24.9414, accuracyM: 8 };

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { startHome } from '../../support/homeWithSensors';
+import { startHome } from '../../support/sensorHome';
 
 const at = time => Date.parse(`2027-01-04T${time}:00+02:00`);
 const inHelsinki = () => startHome(at('07:50'), { timeZone: 'Europe/Helsinki' });

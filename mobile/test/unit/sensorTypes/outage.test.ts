@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@sensor-companion/core/time';
 import { expect, it } from 'vitest';
-import { startHome } from '../../support/homeWithSensors';
+import { startHome } from '../../support/sensorHome';
 
 const at = time => Date.parse(`2027-01-04T${time}:00Z`);
 

@@ -1,7 +1,7 @@
 import { removeSensor } from '@sensor-companion/core/api';
 import { MINUTE } from '@sensor-companion/core/time';
 import { describe, expect, it } from 'vitest';
-import { startHome } from '../../support/homeWithSensors';
+import { startHome } from '../../support/sensorHome';
 
 /** On a Monday in New York. */
 const at = time => Date.parse(`2027-01-04T${time}:00-05:00`);
