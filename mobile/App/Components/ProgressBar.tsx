@@ -1,24 +1,26 @@
 import { View } from 'react-native';
-import { corner, themedStyles } from '../Theme';
+import { Bar } from 'react-native-progress';
+import { corner, usePalette } from '../Theme';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }) {
-  const styles = useStyles();
-  const percent = Math.round(100 * Math.min(1, Math.max(0, fraction)));
+  const palette = usePalette();
   return (
     <View
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
+      aria-valuenow={Math.round(100 * Math.min(1, Math.max(0, fraction)))}
     >
-      <View style={[styles.done, { width: `${percent}%` }]} />
+      <Bar
+        progress={fraction}
+        width={null}
+        height={4}
+        borderWidth={0}
+        borderRadius={corner.round}
+        color={palette.accentLine}
+        unfilledColor={palette.hairline}
+      />
     </View>
   );
 }
-
-const useStyles = themedStyles(palette => ({
-  track: { height: 4, borderRadius: corner.round, backgroundColor: palette.hairline },
-  done: { height: 4, borderRadius: corner.round, backgroundColor: palette.accentLine },
-}));
