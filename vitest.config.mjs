@@ -10,6 +10,7 @@ export default defineConfig({
       project('unit', ['{core,server}/test/**/*.test.ts', 'mobile/test/unit/**/*.test.ts']),
       project('public', ['{core,server,mobile}/test/**/*.public.ts']),
       project('native', ['mobile/test/native/**/*.test.ts']),
+      project('package', ['server/test/*.package.ts']),
     ],
   },
 });
