@@ -95,8 +95,9 @@ export function effectiveChange(
   };
 }
 
-function settingsSchema(typeId: string) {
-  const events = rulesOf(typeId).map(({ event }) => event);
+function settingsSchema(typeId: string, current: SensorSettings) {
+  // A sensor may already have rules that only a newer release knows.
+  const events = [...new Set([...rulesOf(typeId), ...current.rules].map(({ event }) => event))];
   const Rule = v.pipe(
     v.object({
       ...AlertRule.entries,
@@ -135,7 +136,7 @@ export function applySettingsChange(
   change: SettingsChange,
 ): CheckedSettings {
   const merged = mergeSettings(current, change);
-  const result = v.safeParse(settingsSchema(typeId), merged);
+  const result = v.safeParse(settingsSchema(typeId, current), merged);
   if (result.success) {
     return { settings: result.output };
   }

@@ -30,6 +30,13 @@ test.each([
   expect(check(change).problems).toMatchObject([{ field }]);
 });
 
+test("a rule that only a newer release knows is kept, and does not stand in a change's way", () => {
+  const frost = { ...defaults.rules[0], event: 'frost' };
+  const current = { ...defaults, rules: [...defaults.rules, frost] };
+  const { settings } = applySettingsChange('temperature', current, { name: 'Pantry' });
+  expect(settings).toEqual({ ...current, name: 'Pantry' });
+});
+
 test('S5: a name of 40 emoji is accepted', () => {
   expect(check({ name: '🧊'.repeat(40) }).problems).toBeUndefined();
 });

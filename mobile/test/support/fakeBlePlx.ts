@@ -87,7 +87,7 @@ export function createFakeBlePlx({ link, adapter }, os, emit) {
     startDeviceScan(serviceUuids, options) {
       calls.startDeviceScan.push([serviceUuids, options]);
       stopScan = link.scan(
-        { serviceUuids },
+        { serviceUuids, serviceDataUuids: [], companyIds: [] },
         ({ localId, rssi, connectable, advertisement: heard }) => {
           const serviceData = Object.entries(heard.serviceData).map(([id, data]) => [
             id,

@@ -3,11 +3,13 @@ import {
   JsonObject,
   SensorSettings,
   type ConfigVersion,
+  type ReadingKind,
   type Sensor,
   type SensorSample,
 } from '@sensor-companion/core/model';
 import {
   CONFIG_LOOKBACK_MS,
+  runRules,
   upcomingAlerts,
   type RuleNews,
   type RuleStates,
@@ -53,11 +55,14 @@ interface Dependencies {
   foresee(sensorId: string, upcoming: UpcomingAlert[]): void;
 }
 
-/** Whether `states` has seen every reading that `other` has. */
-const covers = (states: RuleStates, other: RuleStates) =>
-  Object.entries(other.newest ?? {}).every(
-    ([kind, { at }]) => (states.newest?.[kind as SensorSample['kind']]?.at ?? -Infinity) >= at,
-  );
+const newestAt = ({ newest }: RuleStates, kind: ReadingKind) => newest?.[kind]?.at ?? -Infinity;
+
+/** Whether `states` has seen every reading that `other` has, or every one of these kinds. */
+const covers = (
+  states: RuleStates,
+  other: RuleStates,
+  kinds: readonly ReadingKind[] = Object.keys(other.newest ?? {}) as ReadingKind[],
+) => kinds.every(kind => newestAt(states, kind) >= newestAt(other, kind));
 
 /** Runs the server's rules on what this phone hears, so that it alerts at once and with no network. */
 export function createLocalRules(deps: Dependencies) {
@@ -134,6 +139,19 @@ export function createLocalRules(deps: Dependencies) {
     });
   }
 
+  /**
+   * The server's states take back the OS's reminder, and the app may be suspended before the
+   * server's notification follows. So a reminder that the server cannot have overturned is raised.
+   */
+  function remindBeforeAdopting(sensor: Sensor, watch: Watch) {
+    const undisputed = rulesOf(sensor.type).filter(
+      ({ upcoming, kinds }) => upcoming && covers(watch.states, sensor.ruleStates, kinds),
+    );
+    runRules(undisputed, inputOf(sensor, watch), {})
+      .alerts.filter(alert => !alert.late)
+      .forEach(alert => deps.raise({ ...alert, sensorId: sensor.id }));
+  }
+
   /** Takes the server's states unless this phone has heard more. */
   function follow(sensor: Sensor) {
     const watch = kept.value.watches[sensor.id] ?? startWatching(sensor);
@@ -146,6 +164,9 @@ export function createLocalRules(deps: Dependencies) {
       watch.historyGuessed = true;
     }
     const adopts = covers(sensor.ruleStates, before);
+    if (adopts && !watch.historyGuessed) {
+      remindBeforeAdopting(sensor, watch);
+    }
     watch.states = adopts ? replaceEqualDeep(before, sensor.ruleStates) : before;
     run(sensor.id, edited && !adopts ? { previousSettings } : undefined);
     confirmHistory(sensor.id);

@@ -65,6 +65,8 @@ export interface Connection {
 
 /** Moves bytes and nothing else. Every failure is a LinkError. */
 export interface SensorLink {
+  /** Whether a background scan hears broadcasters, which list no service to filter by. */
+  hearsBroadcastsInBackground(): boolean;
   /** Calls back with the current state, then with each change. */
   watchAdapter(listener: (state: AdapterState) => void): Stop;
   /** One scan at a time. */

@@ -14,6 +14,7 @@ export function startRadio(link: SensorLink, device: Device, clock: Clock) {
   return {
     readiness,
     scanner,
+    hearsBroadcastsInBackground: () => link.hearsBroadcastsInBackground(),
     connect: createConnector(link),
     /** The OS connects when the device is back, even with the app asleep. It takes no turn. */
     connectWhenBack: (localId: string, signal: AbortSignal) =>

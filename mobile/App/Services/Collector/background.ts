@@ -1,6 +1,7 @@
 import { i18n } from '../../Localization/i18n';
+import type { Radio } from '../Bluetooth/radio';
 import type { Device } from '../Device/Device';
-import { bluetoothPermissionOn } from '../Device/Permissions';
+import { scanNeedsBackgroundLocation } from '../Device/Permissions';
 
 /** Holds Android's foreground service for as long as there are sensors to listen for. */
 export function createKeepRunning(
@@ -39,15 +40,15 @@ export function createKeepRunning(
   };
 }
 
-/** Android 10 and 11 give a background scan no results without location access "all the time". */
-export function watchBackgroundScan(device: Device, onChange: () => void) {
+/** Whether this phone can and may scan with its screen off. */
+export function watchBackgroundScan(device: Device, radio: Radio, onChange: () => void) {
   let isAllowed = false;
 
   async function check() {
-    const asksForLocation = bluetoothPermissionOn(device.os()) === 'location';
     isAllowed =
-      device.screenOffScan !== null &&
-      (!asksForLocation || (await device.permissions.check('backgroundLocation')) === 'granted');
+      radio.hearsBroadcastsInBackground() &&
+      (!scanNeedsBackgroundLocation(device.os()) ||
+        (await device.permissions.check('backgroundLocation')) === 'granted');
     onChange();
   }
 

@@ -52,13 +52,8 @@ export function startCollector(parts: Parts): Collector {
 
   const receive = createReceivers(sensors.get);
   const keepRunning = createKeepRunning(device, reviewAll);
-  const backgroundScan = watchBackgroundScan(device, reviewAll);
-  const identify = createIdentifier({
-    radio,
-    clock,
-    signal: life.signal,
-    unmet,
-  });
+  const backgroundScan = watchBackgroundScan(device, radio, reviewAll);
+  const identify = createIdentifier({ radio, clock, signal: life.signal, unmet });
   const reporter = createReporter({
     api,
     clock,

@@ -41,6 +41,10 @@ export function bluetoothPermissionOn(os: Os): 'bluetooth' | 'nearbyDevices' | '
   return os.version >= 12 ? 'nearbyDevices' : 'location';
 }
 
+/** Android 10 and 11 give a background scan no results without location access "all the time". */
+export const scanNeedsBackgroundLocation = (os: Os): boolean =>
+  bluetoothPermissionOn(os) === 'location' && os.version >= 10;
+
 export const needsLocationSwitch = (name: PermissionName, os: Os): boolean =>
   name === 'bluetooth'
     ? bluetoothPermissionOn(os) === 'location'

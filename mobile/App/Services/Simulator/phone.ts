@@ -8,12 +8,13 @@ import {
   type SensorLink,
   type Sighting,
 } from '../Bluetooth/SensorLink';
+import { scanNeedsBackgroundLocation } from '../Device/Permissions';
 import type { PretendPhone } from '../Device/Pretend/pretendPhone';
 import { openConnection } from './connection';
 import type { SimulatedDevice } from './device';
 import type { Fault } from './Hardware';
 import { createRandom } from './nature';
-import { listen, type Air } from './scan';
+import { listen, passesFilter, type Air } from './scan';
 
 const CONNECT_MS = 250;
 
@@ -87,15 +88,14 @@ export function createPhone(air: Air, { id, os = 'android', pretend }: PhoneOpti
   }
   pretend?.bluetoothRequests.subscribe(() => adapter.get() === 'off' && adapter.set('on'));
 
-  /** Android matches a filter against the listed services only, and iOS against service data too. */
-  const passes = ({ advertisement }: Sighting, wanted: string[]) =>
-    wanted.length === 0 ||
-    wanted.some(
-      uuid =>
-        advertisement.serviceUuids.includes(uuid) || (isIos() && uuid in advertisement.serviceData),
-    );
-
-  const scan: SensorLink['scan'] = ({ serviceUuids }, onSighting, onError) => {
+  const scan: SensorLink['scan'] = (options, onSighting, onError) => {
+    const isBarred = () =>
+      options.mode === 'background' &&
+      pretend !== undefined &&
+      scanNeedsBackgroundLocation(pretend.os.get()) &&
+      pretend.statusOf('backgroundLocation') !== 'granted';
+    const report = (sighting: Sighting) =>
+      !isBarred() && passesFilter(sighting, options, isIos()) && onSighting(sighting);
     const check = () => {
       const reason = obstacle() ?? (permission() === 'locationOff' ? 'locationOff' : null);
       if (reason) {
@@ -104,7 +104,7 @@ export function createPhone(air: Air, { id, os = 'android', pretend }: PhoneOpti
       }
     };
     const stops = [
-      listen(air, addressOf, sighting => passes(sighting, serviceUuids) && onSighting(sighting)),
+      listen(air, addressOf, report),
       changes.subscribe(check),
       clock.after(0, check),
       () => void counts.scans--,
@@ -182,6 +182,7 @@ export function createPhone(air: Air, { id, os = 'android', pretend }: PhoneOpti
     });
 
   const link: SensorLink = {
+    hearsBroadcastsInBackground: () => !isIos(),
     watchAdapter(listener) {
       let reported = adapterState();
       listener(reported);

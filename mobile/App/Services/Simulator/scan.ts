@@ -1,7 +1,7 @@
-import { parseAdvertisement } from '@sensor-companion/core/protocols';
+import { manufacturerPayload, parseAdvertisement } from '@sensor-companion/core/protocols';
 import { SECOND, type Clock, type Stop } from '@sensor-companion/core/time';
 import type { Observable } from '../../Helpers/emitter';
-import type { Sighting } from '../Bluetooth/SensorLink';
+import type { ScanOptions, Sighting } from '../Bluetooth/SensorLink';
 import type { SimulatedDevice } from './device';
 
 /** What all the phones of a world share. */
@@ -12,6 +12,20 @@ export interface Air {
 }
 
 type Addressing = (device: SimulatedDevice) => Pick<Sighting, 'localId' | 'mac'>;
+
+/** iOS filters by service alone, and looks for it in service data too. Android has a filter each. */
+export function passesFilter(
+  { advertisement }: Sighting,
+  { serviceUuids, serviceDataUuids, companyIds }: ScanOptions,
+  onIos: boolean,
+): boolean {
+  return (
+    serviceUuids.length === 0 ||
+    serviceUuids.some(uuid => advertisement.serviceUuids.includes(uuid)) ||
+    (onIos ? serviceUuids : serviceDataUuids).some(uuid => uuid in advertisement.serviceData) ||
+    (!onIos && companyIds.some(company => manufacturerPayload(advertisement, company)))
+  );
+}
 
 /** Devices advertise only for a listener, so that an idle world has no timers. */
 export function listen(

@@ -4,7 +4,8 @@ import { removeSensor } from '@sensor-companion/core/api';
 import { HOUR, MINUTE, SECOND } from '@sensor-companion/core/time';
 import { streams } from '../../../../core/test/support/readingStreams';
 import { limits, START, watchedSensor } from '../../../../core/test/support/watchedSensor';
-import { arrangeHousehold } from './household';
+import { createMemoryDevice } from '../../support/memoryDevice';
+import { arrangeHousehold, noSocket } from './household';
 
 const tooWarm = expect.stringMatching(/^Too warm: 26\.0/);
 
@@ -114,6 +115,34 @@ test('a reminder is left with the OS, and shows once whether or not the app runs
   await owner.call(removeSensor, { params: sensor });
   await expect.poll(() => phone.os.scheduled.get()).toEqual([]);
 });
+
+test.each([
+  ['missed', [], 1],
+  [
+    'taken at the last moment',
+    [{ kind: 'dose', value: 1, at: Date.parse('2027-01-04T13:29:59Z') }],
+    0,
+  ],
+])(
+  'a phone that wakes just long enough to fetch its sensors, and finds a dose %s, reminds rightly',
+  async (_, openings, reminders) => {
+    const config = { times: ['13:00'], timeZone: 'UTC' };
+    const { clock, sensor, addPhone } = await arrangeHousehold({ type: 'medication', config });
+    // As on a suspended phone, none of its timers run.
+    const phone = await addPhone({
+      openSocket: noSocket,
+      clock: { now: clock.now, after: () => () => {} },
+      device: createMemoryDevice({ clock }),
+    });
+    await expect.poll(() => phone.os.scheduled.get().length).toBeGreaterThan(0);
+    await clock.advance(Date.parse('2027-01-04T13:30:00Z') - SECOND - clock.now());
+    await sensor.upload([...openings, { kind: 'battery', value: 80, at: clock.now() }]);
+    await clock.advance(6 * SECOND);
+    await phone.household.sensors.refresh();
+    await clock.advance(MINUTE);
+    expect(phone.told()).toHaveLength(reminders);
+  },
+);
 
 test.each([-10, 10])('a phone whose clock is %i min off is reminded on time', async minutes => {
   const config = { times: ['13:00'], timeZone: 'UTC' };

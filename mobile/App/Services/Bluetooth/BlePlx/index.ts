@@ -85,6 +85,8 @@ export function createBlePlxLink(
   }
 
   return {
+    hearsBroadcastsInBackground: () => screenOffScan !== null,
+
     watchAdapter(listener) {
       const watch = manager().onStateChange(state => listener(adapterStates[state]), true);
       return () => watch.remove();
