@@ -12,8 +12,8 @@ const USAGE = `Usage: smart-sensor-companion [command]
   restore FILE    Put a backup into an empty DATA_DIR
 
 Settings come from the environment: PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, SMTP_URL,
-MAIL_FROM, SECRET_KEY, TLS_CERT, TLS_KEY, TRUST_PROXY, LOG_LEVEL, APPLE_APP_IDS, ANDROID_PACKAGE
-and ANDROID_FINGERPRINTS.`;
+MAIL_FROM, SECRET_KEY, TLS_CERT, TLS_KEY, TRUST_PROXY, LOG_LEVEL, HOME_ASSISTANT_URL,
+APPLE_APP_IDS, ANDROID_PACKAGE and ANDROID_FINGERPRINTS.`;
 
 const commands = new Map<string, { run(file?: string): unknown; takesFile?: true }>([
   ['demo', { run: demo }],

@@ -3,6 +3,7 @@ import { authFeature } from './auth';
 import { exportFeature } from './export';
 import type { Feature } from './feature';
 import { householdFeature } from './household';
+import { integrationsFeature } from './integrations';
 import { listeningFeature } from './listening';
 import { liveFeature } from './live';
 import { passkeysFeature } from './passkeys';
@@ -26,5 +27,6 @@ export const features: Feature[] = [
   exportFeature,
   listeningFeature,
   alertsFeature,
+  integrationsFeature,
   liveFeature,
 ];

@@ -17,6 +17,8 @@ export interface Settings {
   database: DatabaseLocation;
   smtpUrl?: string;
   mailFrom?: string;
+  /** The provider of both integrations, with no trailing slash. */
+  homeAssistantUrl?: string;
   secretKey: string;
   tls?: { cert: Buffer; key: Buffer };
   /** Addresses of the reverse proxies whose X-Forwarded-For is believed. */
@@ -59,6 +61,7 @@ const Environment = v.object({
   DATABASE_URL: urlOf(/^postgres(ql)?:/i, 'postgres://user:password@host/database'),
   SMTP_URL: urlOf(/^smtps?:/i, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: v.optional(v.string()),
+  HOME_ASSISTANT_URL: urlOf(/^https?:\/\/[^@?#]+$/i, 'http://homeassistant.local:8123'),
   SECRET_KEY: v.optional(
     v.pipe(
       v.string(),
@@ -165,6 +168,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
       : { file: join(env.DATA_DIR, DATABASE_FILE) },
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
+    homeAssistantUrl: env.HOME_ASSISTANT_URL?.replace(/\/+$/, ''),
     secretKey: env.SECRET_KEY ?? keptSecretKey(env.DATA_DIR),
     tls: readTls(env),
     trustProxy: env.TRUST_PROXY,

@@ -39,6 +39,7 @@ export const ServerMessage = v.variant('type', [
   v.object({ type: v.literal('pong'), at: IsoTime }),
   v.object({ type: v.literal('sensor'), sensor: Sensor }),
   v.object({ type: v.literal('sensorRemoved'), sensorId: Id }),
+  v.object({ type: v.literal('integrationsChanged') }),
   v.object({ type: v.literal('notification'), notification: Notification }),
 ]);
 export type ServerMessage = v.InferOutput<typeof ServerMessage>;

@@ -1,5 +1,5 @@
 import type { GenericSchema } from 'valibot';
-import type { JsonObject, ReadingKind, SettingsChange, Signal } from '../model';
+import type { JsonObject, ReadingKind, Sample, SettingsChange, Signal } from '../model';
 import type { Rule } from '../rules';
 import type { RecordKind } from './records';
 import type { TemperatureUnit } from '../units';
@@ -18,6 +18,16 @@ export interface Preset {
   settings(locale: PresetLocale): SettingsChange;
 }
 
+/** A reading that can be sent to the automation service by itself, with no alert behind it. */
+export interface ReadingTrigger {
+  event: string;
+  /** An older reading is logged, and not sent. */
+  freshForMs: number;
+  matches(reading: Sample): boolean;
+  /** Whether the type's own settings ask for it, whatever is chosen under Automations. */
+  isAlwaysSent?(config: JsonObject): boolean;
+}
+
 /** All that the server and the app's shared screens know of a type of sensor. */
 export interface SensorType<Config = JsonObject> {
   id: string;
@@ -32,4 +42,5 @@ export interface SensorType<Config = JsonObject> {
   /** The first is the one that applies when setup is left untouched. */
   presets: Preset[];
   records?: RecordKind<Config>;
+  triggers?: ReadingTrigger[];
 }

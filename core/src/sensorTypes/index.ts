@@ -11,3 +11,4 @@ export * from './settings';
 export * from './sleep';
 export * from './stateSpans';
 export * from './temperature';
+export * from './triggers';

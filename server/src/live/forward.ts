@@ -39,6 +39,7 @@ export function createForwarder({ database, log }: Server, phones: Phones) {
       case 'sensorChanged':
         return noteChanged(accountId, event.sensorId);
       case 'sensorRemoved':
+      case 'integrationsChanged':
         return tell(household, event);
       case 'notificationRaised': {
         const { notification, deviceId } = event;

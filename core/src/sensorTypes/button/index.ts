@@ -40,6 +40,12 @@ export const buttonType: SensorType<ButtonConfig> = {
   signals: { press: 'press' },
   config: ButtonConfig,
   rules: [],
+  triggers: pressPatterns.map(pattern => ({
+    event: `${pattern}Press`,
+    freshForMs: FRESH_PRESS,
+    matches: ({ kind, value }) => kind === 'press' && value === pressValue[pattern],
+    isAlwaysSent: config => config[pattern] === 'automation',
+  })),
   presets: [
     preset('camera', 'camera-outline', { single: 'photo', double: 'none', long: 'none' }),
     preset('music', 'music', { single: 'playPause', double: 'nextTrack', long: 'none' }),

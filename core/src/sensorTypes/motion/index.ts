@@ -1,3 +1,4 @@
+import { SECOND } from '../../time';
 import { contactLossRule } from '../contactLoss';
 import type { SensorType } from '../definition';
 import { armedSince, armRecords, MotionConfig } from './arming';
@@ -41,4 +42,11 @@ export const motionType: SensorType<MotionConfig> = {
     preset('door', 'door', false, true),
   ],
   records: armRecords,
+  triggers: [
+    {
+      event: 'anyMovement',
+      freshForMs: 30 * SECOND,
+      matches: ({ kind, value }) => kind === 'motion' && value > 0,
+    },
+  ],
 };

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import {
+  connectIntegration,
+  disconnectIntegration,
+  finishConnecting,
+  type IntegrationKind,
+  type RouteRequest,
+} from '@sensor-companion/core/api';
+import { MINUTE } from '@sensor-companion/core/time';
+import { digest } from '../auth/secrets';
+import type { Queries, Transaction } from '../database/types';
+import type { Server } from '../feature';
+import { Refusal } from '../http/errors';
+import { button, page, paragraph } from '../http/page';
+import type { Gateway } from './gateway';
+import { ProviderError } from './provider';
+import { lockIntegration, saveIntegration } from './store';
+import type { StoredIntegration } from './tables';
+
+const STATE_LABEL = 'state';
+const STATE_MS = 15 * MINUTE;
+
+interface State {
+  kind: IntegrationKind;
+  deviceId: string;
+  expiresAt: number;
+}
+
+const expired = () => new Refusal(410, 'expired', 'This link no longer works.');
+
+/** A device that has been signed out since it asked connects nothing. */
+const askerOf = (db: Queries, { deviceId }: State) =>
+  db
+    .selectFrom('devices')
+    .innerJoin('users', 'users.id', 'devices.userId')
+    .select(['users.accountId', 'users.email'])
+    .where('devices.id', '=', deviceId)
+    .executeTakeFirstOrThrow(expired);
+
+export function serveConnecting(
+  server: Server,
+  gateway: Gateway,
+  onConnected: (tx: Transaction, integration: StoredIntegration) => Promise<void>,
+) {
+  const { handle, database, clock } = server;
+  const { sealer, providerOf } = gateway;
+  const client = () => ({
+    clientId: `${server.publicUrl()}/`,
+    redirectUri: server.publicUrl() + finishConnecting.path,
+  });
+
+  function openState(sealed: string): State {
+    const state: State | null = JSON.parse(sealer.open(STATE_LABEL, sealed) ?? 'null');
+    if (!state || state.expiresAt < clock.now()) {
+      throw expired();
+    }
+    return state;
+  }
+
+  const keep = (state: State, accountId: string, secret: string) =>
+    database.transaction(async tx => {
+      const { kind } = state;
+      const earlier = await lockIntegration(tx, accountId, kind);
+      await askerOf(tx.db, state);
+      const id = earlier?.id ?? randomUUID();
+      const granted = { status: 'connected', secret: sealer.seal(id, secret) } as const;
+      const blank = { ...granted, id, accountId, kind, linkedSensorId: null, externalId: null };
+      await onConnected(tx, await saveIntegration(tx, blank, granted));
+      tx.afterCommit(() => earlier && gateway.release(earlier, { withdraw: false }));
+    });
+
+  async function answer(query: RouteRequest<typeof finishConnecting>['query']) {
+    const { code } = query;
+    const state = openState(query.state);
+    const provider = providerOf(state.kind);
+    const { accountId, email } = await askerOf(database.db, state);
+    if (!code) {
+      throw new Refusal(400, 'invalid', `${provider.name} gave no permission.`);
+    }
+    // Anyone can send someone their own connect link, so the person who signed in is told whose it is.
+    const consent = digest(server, 'consent', query.state, code);
+    if (query.consent !== consent) {
+      return page(
+        `Connect the ${state.kind} integration?`,
+        paragraph(`The household of ${email} will be able to use your ${provider.name}.`) +
+          button(`?${new URLSearchParams({ ...query, consent })}`, 'Connect') +
+          paragraph('If you did not ask for this, close this page.'),
+      );
+    }
+    const secret = await gateway.inTime(signal => provider.connect(client(), code, signal));
+    await keep(state, accountId, secret);
+    return page('Connected', paragraph('Close this page and go back to the app.'));
+  }
+
+  handle(connectIntegration, ({ caller: { deviceId }, params: { kind } }) => {
+    const state: State = { kind, deviceId, expiresAt: clock.now() + STATE_MS };
+    const sealed = sealer.seal(STATE_LABEL, JSON.stringify(state));
+    return { url: providerOf(kind).authorizeUrl(client(), sealed) };
+  });
+
+  handle(finishConnecting, ({ query, reply }) => {
+    void reply.type('text/html; charset=utf-8');
+    return answer(query).catch(error => {
+      if (!(error instanceof Refusal || error instanceof ProviderError)) {
+        throw error;
+      }
+      void reply.code(error instanceof Refusal ? error.status : 424);
+      return page('Not connected', paragraph(`${error.message} Start again from the app.`));
+    });
+  });
+
+  handle(disconnectIntegration, async ({ caller, params }) => {
+    const ended = await database.transaction(async tx => {
+      const integration = await lockIntegration(tx, caller.accountId, params.kind);
+      if (integration) {
+        const cleared = { secret: null, linkedSensorId: null, externalId: null };
+        await saveIntegration(tx, integration, { ...cleared, status: 'disconnected' });
+      }
+      return integration;
+    });
+    if (ended) {
+      gateway.release(ended);
+      // Apart from the rest, since removing a sensor locks these tables in the other order.
+      await database.db.deleteFrom('deliveries').where('integrationId', '=', ended.id).execute();
+    }
+  });
+}

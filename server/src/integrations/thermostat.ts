@@ -1,0 +1,128 @@
+import {
+  controlThermostat,
+  linkThermostat,
+  listThermostats,
+  unlinkThermostat,
+} from '@sensor-companion/core/api';
+import type { Sample } from '@sensor-companion/core/model';
+import { silenceLimitMs } from '@sensor-companion/core/rules';
+import { sensorTypeOf } from '@sensor-companion/core/sensorTypes';
+import { DAY } from '@sensor-companion/core/time';
+import type { Transaction } from '../database/types';
+import type { Server } from '../feature';
+import { invalid, Refusal } from '../http/errors';
+import { findSensors, getSensor, lockSensor, type StoredSensor } from '../sensors/store';
+import type { Courier } from './courier';
+import { notConnected, type Gateway } from './gateway';
+import { findIntegration, lockIntegration, saveIntegration, toWireIntegration } from './store';
+import type { StoredIntegration } from './tables';
+
+interface Room {
+  sensor: StoredSensor;
+  reading: Pick<Sample, 'at' | 'value'>;
+}
+
+const freshUntil = ({ sensor, reading }: Room) => reading.at + silenceLimitMs(sensor.settings);
+
+function roomOf(sensor: StoredSensor): Room | undefined {
+  const latest = sensor.latest.temperature;
+  return latest && { sensor, reading: { at: Date.parse(latest.at), value: latest.value } };
+}
+
+export function serveThermostat(server: Server, gateway: Gateway, courier: Courier) {
+  const { handle, database, clock } = server;
+
+  /**
+   * Replaces whatever waits for this thermostat. Each temperature is followed by its own withdrawal,
+   * which the next one puts off, so that nothing goes on heating by a sensor that has fallen silent.
+   */
+  async function publish(tx: Transaction, { id, externalId }: StoredIntegration, room?: Room) {
+    if (!externalId) {
+      return;
+    }
+    await tx.db
+      .deleteFrom('deliveries')
+      .where('integrationId', '=', id)
+      .where('topic', '=', externalId)
+      .execute();
+    const now = clock.now();
+    const staleAt = Math.max(now, room ? freshUntil(room) : now);
+    const address = { integrationId: id, topic: externalId };
+    if (room && staleAt > now) {
+      const { sensor, reading } = room;
+      const payload = reading.value + sensor.settings.calibrationOffset;
+      await courier.post(tx, [
+        { ...address, sensorId: sensor.id, payload, dueAt: now, expiresAt: staleAt },
+      ]);
+    }
+    await courier.post(tx, [
+      { ...address, payload: null, dueAt: staleAt, expiresAt: staleAt + DAY },
+    ]);
+  }
+
+  handle(listThermostats, async ({ caller }) => ({
+    thermostats: await gateway.ask('thermostat', caller.accountId, service => service.list()),
+  }));
+
+  handle(linkThermostat, async ({ caller: { accountId }, body: { sensorId, externalId } }) => {
+    const { type } = await getSensor(database.db, accountId, sensorId);
+    if (!sensorTypeOf(type).signals.temperature) {
+      throw invalid('This sensor does not measure temperature.', 'sensorId');
+    }
+    const thermostats = await gateway.ask('thermostat', accountId, service => service.list());
+    if (!thermostats.some(({ id }) => id === externalId)) {
+      throw invalid('There is no such thermostat.', 'externalId');
+    }
+    return database.transaction(async tx => {
+      const earlier = await lockIntegration(tx, accountId, 'thermostat');
+      if (!earlier?.secret) {
+        throw notConnected('thermostat');
+      }
+      const sensor = await lockSensor(tx, accountId, sensorId);
+      const linked = await saveIntegration(tx, earlier, { linkedSensorId: sensorId, externalId });
+      await publish(tx, earlier);
+      await publish(tx, linked, roomOf(sensor));
+      return toWireIntegration(linked);
+    });
+  });
+
+  handle(unlinkThermostat, ({ caller }) =>
+    database.transaction(async tx => {
+      const linked = await lockIntegration(tx, caller.accountId, 'thermostat');
+      if (linked) {
+        await saveIntegration(tx, linked, { linkedSensorId: null, externalId: null });
+        await publish(tx, linked);
+      }
+    }),
+  );
+
+  handle(controlThermostat, ({ caller, body }) =>
+    gateway.ask('thermostat', caller.accountId, async (service, integration) => {
+      const { externalId } = toWireIntegration(integration);
+      if (!externalId) {
+        throw new Refusal(409, 'notLinked', 'Link a thermostat first.');
+      }
+      return service.control(externalId, body);
+    }),
+  );
+
+  return {
+    /** Catches up on whatever could not be said while the token was bad. */
+    async onConnected(tx: Transaction, integration: StoredIntegration) {
+      const { accountId, linkedSensorId } = integration;
+      const [sensor] = linkedSensorId ? await findSensors(tx.db, accountId, [linkedSensorId]) : [];
+      await publish(tx, integration, sensor && roomOf(sensor));
+    },
+
+    async onReadings(tx: Transaction, sensor: StoredSensor, samples: Sample[]) {
+      const reading = samples.findLast(({ kind }) => kind === 'temperature');
+      const isNewest = reading && reading.at > (roomOf(sensor)?.reading.at ?? -Infinity);
+      if (isNewest && freshUntil({ sensor, reading }) > clock.now()) {
+        const integration = await findIntegration(tx.db, sensor.accountId, 'thermostat');
+        if (integration?.status === 'connected' && integration.linkedSensorId === sensor.id) {
+          await publish(tx, integration, { sensor, reading });
+        }
+      }
+    },
+  };
+}
