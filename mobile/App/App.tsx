@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Platform, StatusBar } from 'react-native';
+import { Platform, StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MenuProvider } from 'react-native-popup-menu';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,9 +13,17 @@ import { FormatContext } from './Localization/FormatContext';
 import { i18n } from './Localization/i18n';
 import type { Runtime } from './Stores/runtime';
 import { RuntimeProvider } from './Stores/RuntimeProvider';
-import { themedStyles, useIsDark } from './Theme';
+import { IsDarkContext, themedStyles, useIsDark } from './Theme';
 
 export function App({ runtime }: { runtime: Runtime }) {
+  return (
+    <IsDarkContext value={useColorScheme() === 'dark'}>
+      <ThemedApp runtime={runtime} />
+    </IsDarkContext>
+  );
+}
+
+function ThemedApp({ runtime }: { runtime: Runtime }) {
   const styles = useStyles();
   const locale = useObservable(runtime.device.locale);
   const format = useMemo(() => createAppFormat(locale), [locale]);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Animated, Platform, View } from 'react-native';
 import { corner, size, themedStyles } from '../Theme';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -11,7 +11,12 @@ function Track({ on }: { on: boolean }) {
   const styles = useStyles();
   const target = on ? TRACK.width - TRACK.height : 0;
   const [translateX] = useState(() => new Animated.Value(target));
+  const slidTo = useRef(target);
   useEffect(() => {
+    if (slidTo.current === target) {
+      return;
+    }
+    slidTo.current = target;
     const slide = Animated.timing(translateX, {
       toValue: target,
       duration: 140,

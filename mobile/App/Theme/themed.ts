@@ -1,7 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkPalette, lightPalette, type Palette } from './palettes';
 
-export const useIsDark = (): boolean => useColorScheme() === 'dark';
+/** Set once at the root, so that not every text and icon has to listen to the system. */
+export const IsDarkContext = createContext(false);
+
+export const useIsDark = (): boolean => useContext(IsDarkContext);
 
 export const usePalette = (): Palette => (useIsDark() ? darkPalette : lightPalette);
 
