@@ -5,6 +5,7 @@ import {
   openEmailLink,
   refreshTokens,
   requestEmailLink,
+  signOut,
   verifyEmailLink,
 } from '@sensor-companion/core/api';
 import { DAY, HOUR, MINUTE, SECOND } from '@sensor-companion/core/time';
@@ -190,6 +191,22 @@ test('a replaced refresh token works until 60 s after its successor is first use
   expect((await refresh(server, grant)).status).toBe(401);
   expect((await refresh(server, renewed)).status).toBe(200);
   expect((await refresh(server, grant)).status).toBe(401);
+});
+
+test('signing out takes the newest refresh token or the one before it, and no other', async () => {
+  const server = await serverForTest();
+  const { grant: first } = await server.signIn();
+  const second = (await refresh(server, first)).body;
+  const third = (await refresh(server, second)).body;
+  async function statusAfter(refreshToken) {
+    await server.anonymous.call(signOut, { body: { refreshToken } });
+    return statusWith(server, third.accessToken);
+  }
+  for (const token of ['nonsense', third.accessToken, first.refreshToken]) {
+    expect(await statusAfter(token)).toBe(200);
+  }
+  expect(await statusAfter(second.refreshToken)).toBe(401);
+  expect(await statusAfter(third.refreshToken)).toBe(401);
 });
 
 test('a phone that signs in again keeps its device id, and its old tokens end', async () => {

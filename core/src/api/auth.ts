@@ -55,6 +55,15 @@ export const refreshTokens = route({
   reply: Grant,
 });
 
+export const signOut = route({
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: 'End the sign-in that a refresh token belongs to. One that has ended answers alike',
+  open: true,
+  status: 204,
+  body: v.object({ refreshToken: Token }),
+});
+
 export const getIdentity = route({
   method: 'GET',
   path: '/auth/identity',

@@ -6,7 +6,7 @@ import type { SensorLink } from '../Services/Bluetooth/SensorLink';
 import { createQueryClient, eraseOfflineCache, restoreOfflineCache } from '../Services/Cache';
 import type { Device } from '../Services/Device/Device';
 import type { OpenSocket } from '../Services/Live';
-import { createSessionKeeper, createSignIn } from '../Services/Session';
+import { createSessionKeeper, createSignIn, startRevocations } from '../Services/Session';
 import { startHousehold, type Household } from './household';
 import { createStore } from './store';
 
@@ -29,6 +29,7 @@ function createFoundation(platform: Platform) {
   const clock = createCorrectedClock(platform.clock ?? systemClock, storage);
   const sessionKeeper = createSessionKeeper({ storage, secureStore, defaultServerUrl });
   const api = createApi({ sessionKeeper, clock });
+  const revocations = startRevocations({ api, clock, device });
   return {
     platform,
     device,
@@ -39,7 +40,8 @@ function createFoundation(platform: Platform) {
     api,
     openSocket: platform.openSocket ?? ((url: string) => new WebSocket(url)),
     radio: startRadio(platform.link, device, clock),
-    signIn: createSignIn({ api, sessionKeeper, device, allowsPlainHttp }),
+    revocations,
+    signIn: createSignIn({ api, sessionKeeper, revocations, device, allowsPlainHttp }),
     queryClient: createQueryClient(),
     store: createStore(),
   };
@@ -77,6 +79,7 @@ export function createRuntime(platform: Platform) {
 
   let settled = Promise.allSettled([clock.restore(), sessionKeeper.restore()]).then(followSession);
   const stops = [
+    foundation.revocations.stop,
     sessionKeeper.session.subscribe(() => {
       if (household.get() !== undefined) {
         void household.get()?.alerts.erase();

@@ -5,11 +5,12 @@ import {
   refreshTokens,
   requestEmailLink,
   SERVER_TIME_HEADER,
+  signOut,
   verifyEmailLink,
   type RouteRequest,
 } from '@sensor-companion/core/api';
 import type { Feature, Server } from '../feature';
-import { enrolDevice } from '../household/devices';
+import { enrolDevice, signOutByToken } from '../household/devices';
 import { admit } from '../household/members';
 import { invalid } from '../http/errors';
 import { consumeLink, findByCode, findByToken, issueLink } from './emailLinks';
@@ -79,6 +80,9 @@ export const authFeature: Feature = {
     });
 
     handle(refreshTokens, ({ body }) => rotate(server, body.refreshToken));
+    handle(signOut, ({ body }) =>
+      database.transaction(tx => signOutByToken(server, tx, body.refreshToken)),
+    );
     handle(getIdentity, ({ caller }) => caller);
   },
 };

@@ -44,7 +44,7 @@ const findDevice = (db: Queries, deviceId: string) =>
     .executeTakeFirst();
 
 /** The device's row is read every time, which is what makes its removal take effect at once. */
-async function check(context: Context, db: Queries, purpose: Purpose, token: string) {
+async function verify(context: Context, db: Queries, purpose: Purpose, token: string) {
   const [, deviceId, generationText, expiresAt] =
     /^([\w-]+)\.(\d+)\.(\d+)\.[\w-]+$/.exec(token) ?? [];
   const device =
@@ -57,7 +57,21 @@ async function check(context: Context, db: Queries, purpose: Purpose, token: str
       return { device, generationsBehind: device.generation - generation };
     }
   }
-  throw unauthorized();
+  return undefined;
+}
+
+async function check(context: Context, db: Queries, purpose: Purpose, token: string) {
+  const verified = await verify(context, db, purpose, token);
+  if (!verified) {
+    throw unauthorized();
+  }
+  return verified;
+}
+
+/** Whose it is. The token before the newest counts too, since a refresh may have been under way. */
+export async function holderOfRefreshToken(context: Context, db: Queries, token: string) {
+  const verified = await verify(context, db, 'refresh', token);
+  return verified && verified.generationsBehind <= 1 ? verified.device : undefined;
 }
 
 /** Names the holder of an access token, or refuses with 401. */

@@ -1,7 +1,7 @@
 import type { Grant } from '@sensor-companion/core/api';
 import { limits, type PhoneDetails } from '@sensor-companion/core/model';
 import { digest, randomSecret, type Context } from '../auth/secrets';
-import { grantTo } from '../auth/tokens';
+import { grantTo, holderOfRefreshToken } from '../auth/tokens';
 import type { Queries, Transaction } from '../database/types';
 import { overLimit } from '../http/errors';
 import type { User } from './tables';
@@ -35,6 +35,18 @@ export async function signOutDevices(
     tx.publish(accountId, { type: 'deviceRemoved', deviceId: id });
   }
   return devices.length;
+}
+
+/** A phone that has signed in again since has new tokens, and stays. */
+export async function signOutByToken(context: Context, tx: Transaction, refreshToken: string) {
+  const findHolder = () => holderOfRefreshToken(context, tx.db, refreshToken);
+  const accountId = (await findHolder())?.accountId;
+  if (accountId) {
+    await tx.exclusive(accountId);
+    // Asked again under the lock, which that new sign-in takes too.
+    const holder = await findHolder();
+    await signOutDevices(tx, accountId, ({ id }) => id === holder?.deviceId);
+  }
 }
 
 export async function enrolDevice(

@@ -1,7 +1,6 @@
 import {
   describeEmailLink,
   registerPasskey,
-  removeDevice,
   requestEmailLink,
   signInWithPasskey,
   startPasskeyRegistration,
@@ -14,6 +13,7 @@ import * as v from 'valibot';
 import { createObservable } from '../../Helpers/emitter';
 import type { Api } from '../Api';
 import type { Device, Passkeys } from '../Device/Device';
+import type { Revocations } from './revocations';
 import { isLoopback, parseServerAddress } from './serverAddress';
 import type { SessionKeeper } from './sessionKeeper';
 import { readSignInLink } from './signInLink';
@@ -34,12 +34,14 @@ type OpenedLink = { offer: LinkOffer } | { problem: string };
 interface Dependencies {
   api: Api;
   sessionKeeper: SessionKeeper;
+  revocations: Revocations;
   device: Device;
   allowsPlainHttp: boolean;
 }
 
 /** Every way in and out. Each rejects with an error whose message is fit to show. */
-export function createSignIn({ api, sessionKeeper, device, allowsPlainHttp }: Dependencies) {
+export function createSignIn(deps: Dependencies) {
+  const { api, sessionKeeper, revocations, device, allowsPlainHttp } = deps;
   const { secureStore, storage } = device;
   const openedLink = createObservable<OpenedLink | null>(null);
   let requestedFor: string | undefined;
@@ -53,20 +55,20 @@ export function createSignIn({ api, sessionKeeper, device, allowsPlainHttp }: De
     return { name: device.model, platform: device.platform, installationId };
   }
 
-  /** Best effort: signing out must work offline too. */
-  async function tellServerGoodbye() {
-    const id = sessionKeeper.session.get()?.deviceId;
-    if (id) {
-      await api.call(removeDevice, { params: { id } }).catch(() => {});
+  /** Works offline too: the server is told when it can next be reached. */
+  async function leave(then: () => Promise<void>) {
+    const session = sessionKeeper.session.get();
+    const tokens = await sessionKeeper.tokens().catch(() => undefined);
+    if (session && tokens) {
+      await revocations.add({ serverUrl: session.serverUrl, refreshToken: tokens.refreshToken });
     }
+    await then();
+    await revocations.send();
   }
 
-  async function enter(serverUrl: string, grant: Grant) {
-    if (sessionKeeper.session.get()?.deviceId !== grant.identity.deviceId) {
-      await tellServerGoodbye();
-    }
+  function enter(serverUrl: string, grant: Grant) {
     requestedFor = undefined;
-    await sessionKeeper.begin(serverUrl, grant);
+    return leave(() => sessionKeeper.begin(serverUrl, grant));
   }
 
   async function accept({ token, serverUrl }: LinkOffer) {
@@ -139,10 +141,7 @@ export function createSignIn({ api, sessionKeeper, device, allowsPlainHttp }: De
       await api.call(registerPasskey, { body: { ceremonyId, response: { ...answer } } });
     },
 
-    async signOut() {
-      await tellServerGoodbye();
-      await sessionKeeper.end('signedOut');
-    },
+    signOut: () => leave(() => sessionKeeper.end('signedOut')),
   };
 }
 
