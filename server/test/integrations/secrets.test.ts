@@ -20,7 +20,7 @@ test(
     const replies = [await (await fetch(lastLink)).text()];
     const secrets = [stub.grants.keys(), stub.accessTokens.keys(), lastLink.searchParams.values()];
     const known = secrets.flatMap(values => [...values]);
-    expect(known).toHaveLength(5);
+    expect(known).toHaveLength(6);
 
     const fridge = await addSensorWithHistory(owner);
     const params = { sensorId: fridge.id };
