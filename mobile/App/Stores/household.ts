@@ -4,7 +4,7 @@ import { createEmitter } from '../Helpers/emitter';
 import { startAlerts } from '../Services/Alerts';
 import { startReconnection } from '../Services/Api';
 import { startBehaviours } from '../Services/Behaviours';
-import { startSavingOfflineCache, startSensorCache } from '../Services/Cache';
+import { INTEGRATIONS_KEY, startSavingOfflineCache, startSensorCache } from '../Services/Cache';
 import { startCollector } from '../Services/Collector';
 import { startRefreshingHistory } from '../Services/History/historyCache';
 import { startLiveChannel } from '../Services/Live';
@@ -36,6 +36,11 @@ export function startHousehold(runtime: Foundation, session: Session) {
   const alerts = own(startAlerts({ ...runtime, session, sensors, readings }));
   const live = own(startLiveChannel({ ...runtime, session, sensors, bookmark: alerts.bookmark }));
   own(live.onReceive(alerts.receive));
+  own(
+    live.onIntegrationsChanged(() =>
+      queryClient.invalidateQueries({ queryKey: [INTEGRATIONS_KEY] }),
+    ),
+  );
   const outlet = { emit: readings.emit, changesRules: alerts.wouldChange };
   const collector = own(startCollector({ ...runtime, session, sensors, outlet }));
   own(alerts.followContact(collector.statuses));

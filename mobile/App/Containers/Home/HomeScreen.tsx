@@ -7,6 +7,7 @@ import { Notice } from '../../Components/Notice';
 import { Page } from '../../Components/Page';
 import { useReadOnly } from '../../Stores/Connection';
 import { useSensorIds, useSensorsStatus } from '../../Stores/Sensors';
+import { ReconnectBanner } from '../Integrations/ReconnectBanner';
 import type { ScreenProps } from '../Root/routes';
 import { StatusBanners } from '../Status/StatusBanners';
 import { SensorGrid } from './SensorGrid';
@@ -56,6 +57,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       title={t('home.title')}
       menu={[
         {
+          icon: 'puzzle-outline',
+          label: t('integrations.title'),
+          onPress: () => navigation.navigate('Integrations'),
+        },
+        {
           icon: 'account-multiple-outline',
           label: t('home.account'),
           onPress: () => navigation.navigate('Account'),
@@ -67,6 +73,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         header={
           <View style={styles.banners}>
             <StatusBanners />
+            <ReconnectBanner kind="thermostat" />
+            <ReconnectBanner kind="automation" />
           </View>
         }
         empty={withoutCards[status]}

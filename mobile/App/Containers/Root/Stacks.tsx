@@ -5,6 +5,8 @@ import { AddSensorScreen } from '../AddSensor/AddSensorScreen';
 import { DashboardScreen } from '../Dashboard/DashboardScreen';
 import { HistoryScreen } from '../History/HistoryScreen';
 import { HomeScreen } from '../Home/HomeScreen';
+import { AutomationsScreen } from '../Integrations/AutomationsScreen';
+import { IntegrationsScreen } from '../Integrations/IntegrationsScreen';
 import { CameraScreen } from '../SensorPanels/button/CameraScreen';
 import { AlarmScreen } from '../SensorPanels/sleep/AlarmScreen';
 import { EditNightScreen } from '../SensorPanels/sleep/EditNightScreen';
@@ -33,6 +35,8 @@ export function SignedInStack() {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Integrations" component={IntegrationsScreen} />
+      <Stack.Screen name="Automations" component={AutomationsScreen} />
       <Stack.Screen name="AddSensor" component={AddSensorScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="History" component={HistoryScreen} />

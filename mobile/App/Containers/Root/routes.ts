@@ -13,6 +13,8 @@ export type Routes = {
   Alarm: undefined;
   Camera: undefined;
   Account: undefined;
+  Integrations: undefined;
+  Automations: { sensorId: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -9,6 +9,7 @@ import device from './device.json';
 import finder from './finder.json';
 import history from './history.json';
 import home from './home.json';
+import integrations from './integrations.json';
 import link from './link.json';
 import medication from './medication.json';
 import motion from './motion.json';
@@ -33,6 +34,7 @@ export const en = {
   finder,
   history,
   home,
+  integrations,
   link,
   medication,
   motion,

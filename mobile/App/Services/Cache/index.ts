@@ -1,3 +1,3 @@
 export { eraseOfflineCache, restoreOfflineCache, startSavingOfflineCache } from './offlineCache';
-export { createQueryClient, keptOffline } from './queryClient';
+export { createQueryClient, INTEGRATIONS_KEY, keptOffline } from './queryClient';
 export { startSensorCache, type SensorCache } from './sensorCache';

@@ -5,6 +5,9 @@ import { ApiError } from '../Api';
 /** Spread into a query's options, it keeps the query's data (plain JSON) for use offline. */
 export const keptOffline = { meta: { keptOffline: true }, gcTime: 7 * DAY } as const;
 
+/** Starts the key of every query about integrations. */
+export const INTEGRATIONS_KEY = 'integrations';
+
 const MOST_RETRIES = 2;
 
 // An unreachable server is not retried here: every query is fetched again when it returns.

@@ -42,6 +42,7 @@ export function startLiveChannel(deps: Dependencies) {
   const { api, clock, session, openSocket, sensors, bookmark } = deps;
   const { appState } = deps.device;
   const received = createEmitter<Notification>();
+  const integrationsChanged = createEmitter<void>();
   const way = createObservable<'socket' | 'polling'>('polling');
   let link: ReturnType<typeof linkSocket> | undefined;
   let stopPolling: Stop | undefined;
@@ -76,6 +77,9 @@ export function startLiveChannel(deps: Dependencies) {
       () => false,
     );
     if (thisRound === round && !stopped) {
+      if (fetched) {
+        integrationsChanged.emit();
+      }
       caughtUp = fetched && way.get() === 'socket';
       const waitMs = Math.max(startedAt + POLL_MS - clock.now(), SECOND);
       stopPolling = caughtUp ? undefined : clock.after(waitMs, poll);
@@ -94,6 +98,8 @@ export function startLiveChannel(deps: Dependencies) {
         return sensors.put(message.sensor);
       case 'sensorRemoved':
         return sensors.drop(message.sensorId);
+      case 'integrationsChanged':
+        return integrationsChanged.emit();
       case 'notification':
         return received.emit(message.notification);
     }
@@ -139,6 +145,8 @@ export function startLiveChannel(deps: Dependencies) {
 
   return {
     ...push,
+    /** Also after each poll, since a change may have been missed. */
+    onIntegrationsChanged: integrationsChanged.subscribe,
     way: way as Observable<'socket' | 'polling'>,
     stop() {
       stopped = true;

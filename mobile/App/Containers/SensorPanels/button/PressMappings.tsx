@@ -8,6 +8,7 @@ import { Icon } from '../../../Components/Icon';
 import { ListRow } from '../../../Components/ListRow';
 import { Section } from '../../../Components/Section';
 import { useMediaReach } from '../../../Stores/Behaviours';
+import { useIsConnected } from '../../../Stores/Integrations';
 import type { SettingsFieldsProps } from '../SensorPanel';
 
 const patternIcons: Record<PressPattern, string> = {
@@ -28,7 +29,7 @@ function useLimits(): Partial<Record<ButtonAction, string>> {
     photo: t('button.limits.photo'),
     playPause: media,
     nextTrack: media,
-    automation: t('button.limits.automation'),
+    automation: useIsConnected('automation') ? undefined : t('button.limits.automation'),
   };
 }
 
