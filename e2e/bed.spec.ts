@@ -67,3 +67,28 @@ test.describe('early in the morning', () => {
     expect(await ringing()).toEqual([]);
   });
 });
+
+test('weekdays: light sleep on Saturday rings nothing, and deep sleep on Monday ends at the latest time', async ({
+  page,
+  home,
+}) => {
+  const alarm = home.app.getByRole('heading', { name: 'Time to wake up' });
+  const { act, card } = await home.pair('Family Bed Strip', { preset: 'Weekdays' });
+  await expect(home.button(/Wake window/)).toContainText('06:30 to 07:00, on weekdays');
+  async function sleepAt(time, phase, value) {
+    await home.reopenAt(time);
+    await card.getByRole('button', { expanded: false }).click();
+    await act(phase);
+    await expect.poll(async () => (await home.sensor()).latest.sleepPhase?.value).toBe(value);
+  }
+
+  await sleepAt('2027-01-09T06:40:00Z', 'Light', 1);
+  const nextAlarm = () => page.evaluate(() => window.phone.scheduled.get()[0]?.at);
+  await expect.poll(nextAlarm).toBe(Date.parse('2027-01-11T07:00:00Z'));
+  await expect(alarm).toBeHidden();
+
+  await sleepAt('2027-01-11T06:20:00Z', 'Deep', 2);
+  await home.reopenAt('2027-01-11T06:59:45Z');
+  await expect(alarm).toBeVisible({ timeout: 60_000 });
+  await expect(home.app.getByText('07:00', { exact: true })).toBeVisible();
+});

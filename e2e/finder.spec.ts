@@ -1,13 +1,16 @@
 import { test } from './support/livedIn';
 import { expect, expectAccessible } from './support/test';
 
-for (const model of ['Family Finder', 'iTag key finder']) {
-  test(`the ${model} rings, and when left behind alerts and shows the place`, async ({
+for (const [model, preset] of [
+  ['Family Finder', 'Keys'],
+  ['iTag key finder', 'Bag'],
+]) {
+  test(`the ${model} set up as ${preset} rings, and when left behind alerts and shows the place`, async ({
     page,
     home,
   }) => {
     const { app, tap } = home;
-    const { card } = await home.pair(model, { preset: 'Keys' });
+    const { card } = await home.pair(model, { preset });
     await expect(home.headline).toContainText('In range');
     await tap('Ring');
     await expect(card).toContainText('Ringing');

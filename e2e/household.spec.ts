@@ -67,3 +67,20 @@ test('a device is signed out from another, and the owner deletes the account', a
   await expect(page.getByText('You were signed out')).toBeHidden();
   expect(await accounts()).toEqual([]);
 });
+
+test('signing out works offline, and the server hears of it at the next start', async ({
+  page,
+  server,
+}) => {
+  const devices = () => server.database.db.selectFrom('devices').selectAll().execute();
+  await openApp(page, server);
+  await openAccount(page);
+  server.switches.fail = Infinity;
+  await confirm(page, 'Sign out', 'Sign out');
+  await expect(button(page, 'Email me a link')).toBeVisible();
+  expect(await devices()).toHaveLength(1);
+
+  server.switches.fail = 0;
+  await page.reload();
+  await expect.poll(devices).toEqual([]);
+});

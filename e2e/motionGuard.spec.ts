@@ -35,6 +35,23 @@ for (const [model, preset] of [
   });
 }
 
+test('a Shelly door sensor guards a door: an opening alerts with sound, and silence does not', async ({
+  page,
+  home,
+}) => {
+  const { act } = await home.pair('Shelly BLU Door', { as: 'Motion guard', preset: 'Door' });
+  await home.app.getByRole('switch', { name: /Armed/ }).click();
+  await expect(home.headline).toContainText('Guarding');
+  await home.reopenAt('2027-01-04T09:00:00Z');
+  await home.tap(/^Door, Guarding/);
+  expect([await home.shown(), await home.stored()]).toEqual([[], []]);
+
+  await expect.poll(async () => (await home.sensor()).state).not.toBe('disconnected');
+  await act('Open lid');
+  await expect.poll(home.shown).toEqual([expect.stringMatching(/^Moved at 09:0\d while armed/)]);
+  expect(await page.evaluate(() => window.phone.shown.get()[0].sound)).toBe('audible');
+});
+
 test('a type that the app does not know gets the battery and last-seen card', async ({
   page,
   home,

@@ -23,6 +23,24 @@ test('acceptance check 5: a dose due at 08:00 with a grace of 30 is missed at 08
   await expect(app.getByText(/^Taken late, at 08:3\d$/)).toBeVisible();
 });
 
+test('twice a day: the morning dose is taken, and only the evening one brings a reminder', async ({
+  home,
+}) => {
+  const { app } = home;
+  const { act } = await home.pair('Family Pill Box', { preset: 'Twice a day' });
+  await expect(home.button(/Schedule/)).toContainText('08:00, 20:00');
+  await act('Open lid');
+  await expect(home.headline).toContainText('Next at 20:00');
+  await expect.poll(async () => (await home.sensor()).latest.dose).toBeDefined();
+
+  await home.reopenAt('2027-01-04T20:29:50Z');
+  await home.tap(/^Pill box/);
+  await expect(home.headline).toContainText('Missed 20:00', { timeout: 60_000 });
+  await expect(app.getByText(/^Taken at 07:5\d$/)).toBeVisible();
+  await expect.poll(home.shown).toEqual([expect.stringContaining('20:00 dose')]);
+  await expect.poll(home.stored).toHaveLength(1);
+});
+
 test('a Shelly door sensor is the lid of a box with edited times, also offline', async ({
   page,
   home,

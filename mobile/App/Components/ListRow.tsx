@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { size, space, themedStyles } from '../Theme';
+import { size, space, themedStyles, useIsTextLarge } from '../Theme';
 import { AppText, type Tone } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -29,9 +29,11 @@ export function ListRow({
   checked,
 }: ListRowProps) {
   const styles = useStyles();
+  // Large text needs the icon's room, or a long word would break.
+  const hasIcon = !useIsTextLarge() && icon !== undefined;
   const content = (
     <>
-      {icon !== undefined && <Icon name={icon} size={size.rowIcon} tone={tone} />}
+      {hasIcon && <Icon name={icon} size={size.rowIcon} tone={tone} />}
       <View style={styles.text}>
         <AppText tone={tone}>{title}</AppText>
         {detail !== undefined && (

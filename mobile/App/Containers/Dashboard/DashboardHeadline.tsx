@@ -1,9 +1,10 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import { View } from 'react-native';
 import { AppText } from '../../Components/AppText';
+import { useIsTextLarge } from '../../Theme';
 import { useHeadline } from '../SensorPanels/useHeadline';
 import { useWording } from '../SensorPanels/useWording';
-import { batteryText, lastSeenText } from '../SensorPanels/vitals';
+import { batteryText, seenText } from '../SensorPanels/vitals';
 
 /** Longer than this, a headline is a phrase and would wrap at the largest size. */
 const SHORT_HEADLINE = 10;
@@ -11,10 +12,13 @@ const SHORT_HEADLINE = 10;
 export function DashboardHeadline({ sensor }: { sensor: Sensor }) {
   const wording = useWording();
   const { text, tone, status } = useHeadline(sensor, wording);
-  const vitals = [lastSeenText(sensor, wording), batteryText(sensor, wording)];
+  const isTextLarge = useIsTextLarge();
+  const isShort = text.length <= SHORT_HEADLINE && !isTextLarge;
+  const separator = isTextLarge ? '\n' : ' · ';
+  const vitals = [seenText(sensor, wording), batteryText(sensor, wording)];
   return (
     <View testID="headline">
-      <AppText centered tone={tone} variant={text.length > SHORT_HEADLINE ? 'value' : 'headline'}>
+      <AppText centered tone={tone} variant={isShort ? 'headline' : 'value'}>
         {text}
       </AppText>
       <AppText centered variant="small" tone="muted">
@@ -23,8 +27,8 @@ export function DashboardHeadline({ sensor }: { sensor: Sensor }) {
             {status.text}
           </AppText>
         )}
-        {status && ' · '}
-        {vitals.filter(vital => vital && vital !== text).join(' · ')}
+        {status && separator}
+        {vitals.filter(vital => vital && vital !== text).join(separator)}
       </AppText>
     </View>
   );

@@ -7,6 +7,7 @@ import { LinkNotice } from '../LinkNotice/LinkNotice';
 import type { ScreenProps } from '../Root/routes';
 import { SensorGone } from '../Root/SensorGone';
 import { panelOf } from '../SensorPanels';
+import { OfflineBanner } from '../Status/OfflineBanner';
 import { AlertBanners } from './AlertBanners';
 import { DashboardHeadline } from './DashboardHeadline';
 import { QuickToggle } from './QuickToggle';
@@ -23,6 +24,7 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
   return (
     <Page wide title={sensor.name} onBack={navigation.goBack}>
       <DashboardHeadline key={sensor.type} sensor={sensor} />
+      <OfflineBanner />
       <AlertBanners sensor={sensor} />
       <LinkNotice sensor={sensor} />
       {DashboardChart && <DashboardChart sensor={sensor} />}
