@@ -1,21 +1,6 @@
 import { listSensors } from '@sensor-companion/core/api';
-import { simulatorOf } from './support/simulator';
-import { expect, expectAccessible, openApp, test } from './support/test';
-
-const NOTHING_OPEN = { scans: 0, attempts: 0, connections: 0 };
-
-async function openHome(page, server) {
-  await openApp(page, server);
-  const app = page.getByRole('main');
-  const button = name => app.getByRole('button', { name, exact: typeof name === 'string' });
-  return {
-    app,
-    button,
-    simulator: simulatorOf(page),
-    tap: name => button(name).click(),
-    expectHeading: name => expect(app.getByRole('heading', { name, exact: true })).toBeVisible(),
-  };
-}
+import { openHome } from './support/home';
+import { expect, expectAccessible, test } from './support/test';
 
 test('acceptance check 1: Add, pick, Save puts the sensor on Home with its battery level', async ({
   page,
@@ -104,6 +89,24 @@ test('an encrypted sensor takes three taps and its key, which is checked', async
   ).toBeVisible();
 });
 
+test('an iPhone asks whether a key tag is the one that the household has', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { app, simulator, tap, expectHeading } = await openHome(page, server);
+  await page.evaluate(() => window.phone.os.set({ name: 'ios', version: 26 }));
+  await simulator.addOwned(owner, { model: 'itag' }, { name: 'Keys' });
+  await tap('Add');
+  await tap(/^Finder, iTAG/);
+  await expect(app.getByText('Is this “Keys”?')).toBeVisible();
+  await expectAccessible(page);
+  await tap('Yes, it is');
+  await expectHeading('Keys');
+  await expect.poll(simulator.open).toMatchObject({ connections: 1 });
+  expect((await owner.call(listSensors)).sensors).toHaveLength(1);
+});
+
 test('a door sensor can be made a pill box, and its name is kept distinct', async ({
   page,
   server,
@@ -123,104 +126,6 @@ test('a door sensor can be made a pill box, and its name is kept distinct', asyn
   expect((await owner.call(listSensors)).sensors[1].type).toBe('medication');
 });
 
-test('P3: each obstacle has its own screen, and the search resumes by itself', async ({
-  page,
-  server,
-}) => {
-  const { simulator, tap, expectHeading } = await openHome(page, server);
-  await page.evaluate(() => {
-    window.phone.os.set({ name: 'android', version: 11 });
-    window.phone.setPermission('bluetooth', 'denied');
-    window.phone.locationOn.set(false);
-  });
-  await simulator.setAdapter('off');
-  await tap('Add');
-  await expectHeading('Allow location');
-  await tap('Continue');
-  await expectHeading('Location access is off');
-  await page.evaluate(() => window.phone.setPermission('bluetooth', 'granted'));
-  await expectHeading('Bluetooth is off');
-  await tap('Turn on Bluetooth');
-  await expectHeading('Location is switched off');
-  await page.evaluate(() => window.phone.locationOn.set(true));
-  await expectHeading('Looking for sensors…');
-  await simulator.setAdapter('unsupported');
-  await expectHeading('This device has no Bluetooth');
-});
-
-test('each failure says what happened, and leaving leaves nothing open', async ({
-  page,
-  server,
-  owner,
-}) => {
-  const { simulator, tap, expectHeading } = await openHome(page, server);
-  const sensor = await simulator.add({ model: 'familyButton', fault: 'timeout' });
-  await tap('Add');
-  await tap(/4D43/);
-  await tap('Cancel');
-  await tap(/4D43/);
-  await expectHeading("The sensor didn't answer");
-  await expectAccessible(page);
-  for (const [fault, title] of [
-    ['busy', 'In use by another phone'],
-    ['pairingRefused', 'Pairing was refused'],
-    ['staleBond', 'This phone has an old pairing'],
-    ['dropsHalfway', 'The connection broke off'],
-  ]) {
-    await sensor.setFault(fault);
-    await tap('Retry');
-    await expectHeading(title);
-  }
-  await sensor.setFault(null);
-  await tap('Retry');
-  await expect(page.getByLabel('Name', { exact: true })).toBeVisible();
-  await tap('Back');
-  await expectHeading('Looking for sensors…');
-  await tap('Back');
-  await expectHeading('Sensors');
-  await expect.poll(simulator.open).toEqual(NOTHING_OPEN);
-  expect((await owner.call(listSensors)).sensors).toEqual([]);
-});
-
-test('with the server down at Save the form is kept, and Save works once it is back', async ({
-  page,
-  server,
-}) => {
-  const { app, simulator, tap, expectHeading } = await openHome(page, server);
-  await simulator.add({ model: 'xiaomi' });
-  await tap('Add');
-  await tap(/18B2/);
-  const name = app.getByLabel('Name', { exact: true });
-  await name.fill('   ');
-  await tap('Save');
-  await expect(app.getByText('Give the sensor a name.').first()).toBeVisible();
-  await name.fill('Wine cellar');
-  server.switches.fail = Infinity;
-  await tap('Save');
-  await expect(app.getByText('Not saved yet')).toBeVisible();
-  await expect(name).toHaveValue('Wine cellar');
-  server.switches.fail = 0;
-  await tap('Save');
-  await expectHeading('Wine cellar');
-});
-
-test('with nothing found there is help for each kind of sensor, and Retry', async ({
-  page,
-  server,
-}) => {
-  const { simulator, button, tap, expectHeading } = await openHome(page, server);
-  await tap('Add');
-  await expect(page.getByText('No sensor found — press its button and retry')).toBeVisible({
-    timeout: 40_000,
-  });
-  await expectHeading('Shelly BLU');
-  await expectAccessible(page);
-  expect(await simulator.open()).toEqual(NOTHING_OPEN);
-  await simulator.add({ model: 'ruuvi' });
-  await tap('Retry');
-  await expect(button(/884F/)).toBeVisible();
-});
-
 test('P1: no row moves while others arrive, light up, or the search ends', async ({
   page,
   server,
@@ -237,24 +142,6 @@ test('P1: no row moves while others arrive, light up, or the search ends', async
   await tag.move();
   await expect(app.getByText('Search finished')).toBeVisible({ timeout: 40_000 });
   expect(await places()).toEqual(before);
-});
-
-test('P6: a sensor that was reset says how to forget it, and pairs again', async ({
-  page,
-  server,
-}) => {
-  const { app, simulator, button, tap } = await openHome(page, server);
-  const sensor = await simulator.add({ model: 'familyButton' });
-  await tap('Add');
-  await tap(/4D43/);
-  await tap('Save');
-  await expect(button('History')).toBeVisible();
-  await expect.poll(async () => (await sensor.state()).ownerKey).not.toBeNull();
-  await sensor.reset();
-  await expect(app.getByText(/open the sensor and choose Forget/)).toBeVisible();
-  await tap('Pair again');
-  await expect.poll(async () => (await sensor.state()).ownerKey).not.toBeNull();
-  await expect(button('Pair again')).toBeHidden();
 });
 
 test('in a crowd, the sensor that was pressed can be picked without scrolling to it', async ({

@@ -151,3 +151,30 @@ test('"Will alerts reach me?" finds what is in the way, mends it and sends a tes
   await expect(mainOf(page).getByText(/The test alert arrived/)).toBeVisible();
   expect(await shownAlerts(page)).toEqual([expect.stringContaining('This is a test')]);
 });
+
+test('"Will alerts reach me?" has the remedy that this OS allows', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await openApp(page, server);
+  const simulator = simulatorOf(page);
+  await page.evaluate(() => {
+    window.phone.os.set({ name: 'android', version: 11 });
+    window.phone.setPermission('backgroundLocation', 'unasked');
+  });
+  await simulator.addOwned(owner, { model: 'xiaomi' }, { name: 'Fridge' });
+  await openSettings(page);
+  await button(page, 'Will alerts reach me?').click();
+  const check = name => mainOf(page).getByRole('group', { name, exact: true });
+  const background = check('When the app is not on screen');
+  await expect(background).toContainText('only if location is allowed all the time');
+  await button(page, 'Allow').click();
+  await expect(background).toContainText('This phone keeps hearing the sensor');
+
+  await page.evaluate(() => window.phone.os.set({ name: 'ios', version: 26 }));
+  await simulator.setAdapter('off');
+  await expect(background).toContainText('only while the app is open');
+  await expect(check('Bluetooth')).toContainText('Turn it on in Control Centre');
+  await expect(check('Bluetooth').getByRole('button')).toHaveCount(0);
+});

@@ -56,6 +56,9 @@ for (const [title, start, inside, outside, sentence, alert] of [
     await device.setTemperature(outside);
     await expect.poll(() => savedAlerts(owner)).toHaveLength(1);
     expect(await shownAlerts(page)).toEqual([expect.stringContaining(`${title}: ${alert}`)]);
+    await button(page, 'Settings').click();
+    await expect(page.getByTestId('setupSentence')).toContainText(sentence);
+    await expect(page.getByTestId('setupSentence')).not.toContainText('settle');
   });
 }
 
@@ -85,6 +88,23 @@ test('a typed name outlasts a preset, and Custom takes typed limits', async ({
   expect(sensor.rules[0]).toMatchObject({ thresholdLow: 10, thresholdHigh: 14.5 });
 });
 
+test("a preset's limits are under Advanced, which stays open over an error", async ({
+  page,
+  server,
+  owner,
+}) => {
+  await reachQuickSetup(page, server, thermometer);
+  await preset(page, 'Fridge').click();
+  await expect(page.getByTestId('setupSentence')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Advanced').click();
+  await field(page, 'Too warm').fill('0');
+  await button(page, 'Advanced').click();
+  await expect(button(page, 'Advanced')).toHaveAttribute('aria-expanded', 'true');
+  await field(page, 'Too warm').fill('5');
+  await save(page);
+  expect((await savedSensor(owner)).rules[0]).toMatchObject({ thresholdLow: 1, thresholdHigh: 5 });
+});
+
 test('quick setup is there again in Settings', async ({ page, server, owner }) => {
   await reachQuickSetup(page, server, thermometer);
   await preset(page, 'Fridge').click();
@@ -92,6 +112,7 @@ test('quick setup is there again in Settings', async ({ page, server, owner }) =
   await button(page, 'Settings').click();
   await button(page, 'Quick setup: Fridge').click();
   await preset(page, 'Freezer').click();
+  await expect(page.getByTestId('setupSentence')).toContainText('up to an hour to settle');
   await button(page, 'Save').click();
   await expect.poll(() => savedSensor(owner)).toMatchObject({ name: 'Freezer', preset: 'freezer' });
   expect((await savedSensor(owner)).rules[0]).toMatchObject({ thresholdHigh: -15 });

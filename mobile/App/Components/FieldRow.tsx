@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { size, space, themedStyles } from '../Theme';
+import { size, space, themedStyles, useIsTextLarge } from '../Theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
@@ -8,20 +8,27 @@ interface Props {
   title: string;
   /** Stands beside the title, or under it when there is no room. */
   control?: ReactNode;
+  /** Always at the end of the title's line. */
+  toggle?: ReactNode;
   error?: string | null;
   /** The consequence of the present value. */
   note?: string;
   children?: ReactNode;
 }
 
-export function FieldRow({ title, control, error, note, children }: Props) {
+export function FieldRow({ title, control, toggle, error, note, children }: Props) {
   const styles = useStyles();
+  const isStacked = useIsTextLarge();
   return (
-    <View style={styles.row}>
-      <View style={styles.line}>
-        <AppText style={styles.title}>{title}</AppText>
-        <View style={styles.control}>{control}</View>
+    <View style={[styles.row, note !== undefined && styles.roomy]}>
+      <View style={styles.head}>
+        <View style={styles.line}>
+          <AppText style={styles.title}>{title}</AppText>
+          {!isStacked && control}
+        </View>
+        {toggle}
       </View>
+      {isStacked && control ? <View style={styles.head}>{control}</View> : null}
       <FieldError message={error} />
       {children}
       {note !== undefined && (
@@ -35,25 +42,22 @@ export function FieldRow({ title, control, error, note, children }: Props) {
 
 const useStyles = themedStyles(palette => ({
   row: {
-    gap: space.xs,
+    gap: space.s,
     paddingVertical: space.s,
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },
+  roomy: { paddingTop: space.m - space.xs, paddingBottom: space.m + space.xs },
+  head: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
   line: {
-    minHeight: size.touch,
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    minHeight: size.touch,
     columnGap: space.s,
+    rowGap: space.xs,
   },
   title: { flexGrow: 1, flexShrink: 1 },
-  control: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.s,
-  },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { corner, space, themedStyles } from '../Theme';
+import { corner, space, themedStyles, useIsTextLarge } from '../Theme';
 import { AppText } from './AppText';
 import { IconDisc } from './IconDisc';
 
@@ -14,11 +14,15 @@ interface Props {
 /** Fills a screen that has nothing else to show, and says what to do next. */
 export function Notice({ icon, title, message, children }: Props) {
   const styles = useStyles();
+  // Large words need the picture's room.
+  const isLarge = useIsTextLarge();
   return (
-    <View style={styles.notice}>
-      <View style={styles.halo}>
-        <IconDisc icon={icon} diameter={72} fill="accent" tone="onAccent" />
-      </View>
+    <View style={[styles.notice, isLarge && styles.tight]}>
+      {!isLarge && (
+        <View style={styles.halo}>
+          <IconDisc icon={icon} diameter={72} fill="accent" tone="onAccent" />
+        </View>
+      )}
       <AppText role="heading" aria-level={2} variant="heading" centered>
         {title}
       </AppText>
@@ -40,6 +44,7 @@ const useStyles = themedStyles(palette => ({
     gap: space.m,
     paddingVertical: space.xl,
   },
+  tight: { paddingVertical: 0 },
   halo: { padding: space.m, borderRadius: corner.round, backgroundColor: palette.accentWash },
   message: { width: '100%', maxWidth: 420 },
 }));

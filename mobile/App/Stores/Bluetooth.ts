@@ -9,7 +9,4 @@ export function useLinkStatus(sensorId: string): LinkStatus | undefined {
   return useSyncExternalStore(statuses.subscribe, () => statuses.get()[sensorId]);
 }
 
-export function useBluetoothReadiness() {
-  const { readiness } = useRuntime().radio;
-  return { readiness: useObservable(readiness), mend: readiness.mend };
-}
+export const useBluetoothReadiness = () => useObservable(useRuntime().radio.readiness);

@@ -28,7 +28,7 @@ const useStyles = themedStyles(palette => ({
     flexDirection: 'row',
     gap: space.xs,
     paddingHorizontal: space.m,
-    paddingTop: space.s,
+    paddingVertical: space.s,
   },
   segment: { flex: 1, height: 4, borderRadius: corner.round, backgroundColor: palette.hairline },
   reached: { backgroundColor: palette.accentLine },

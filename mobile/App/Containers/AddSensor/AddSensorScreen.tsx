@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Loading } from '../../Components/Loading';
 import { useObservable } from '../../Helpers/useObservable';
 import type { PairingFlow } from '../../Services/Pairing/flow';
@@ -24,6 +25,7 @@ function Steps({
   flow,
   navigation,
 }: { flow: PairingFlow } & Pick<ScreenProps<'AddSensor'>, 'navigation'>) {
+  const { t } = useTranslation();
   const state = useObservable(flow.state);
   const [showsHelp, setShowsHelp] = useState(false);
   // Kept here, so that what was typed is still there after a look at the list.
@@ -43,7 +45,8 @@ function Steps({
       setShowsHelp(false);
       flow.retry();
     };
-    return <HelpStep onSearch={searchAgain} />;
+    const action = { label: t('pairing.help.search'), onPress: searchAgain };
+    return <HelpStep title={t('pairing.help.title')} action={action} />;
   }
   switch (state.step) {
     case 'obstacle':

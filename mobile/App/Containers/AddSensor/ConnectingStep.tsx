@@ -6,7 +6,7 @@ import { AppText } from '../../Components/AppText';
 import { Icon } from '../../Components/Icon';
 import { Radar } from '../../Components/Pairing/Radar';
 import { stagesOf } from '../../Services/Pairing/greeting';
-import { usePalette } from '../../Theme';
+import { useIsTextLarge, usePalette } from '../../Theme';
 import { StepPage, type StepProps } from './StepPage';
 import { useStyles } from './styles';
 
@@ -14,6 +14,7 @@ export function ConnectingStep({ flow, state }: StepProps<'connecting'>) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { accentLine } = usePalette();
+  const isLarge = useIsTextLarge();
   const { device, driver } = state.picked;
   const stages = stagesOf(state.picked);
   const reached = stages.indexOf(state.stage);
@@ -26,7 +27,7 @@ export function ConnectingStep({ flow, state }: StepProps<'connecting'>) {
       footer={<ActionButton look="outlined" label={t('common.cancel')} onPress={flow.back} />}
     >
       <View style={styles.centre}>
-        <Radar icon={sensorTypeOf(device.suggestedType).icon} active />
+        {!isLarge && <Radar icon={sensorTypeOf(device.suggestedType).icon} active />}
         <AppText role="heading" aria-level={2} variant="heading" centered>
           {`${device.model} ${device.suffix}`}
         </AppText>

@@ -21,14 +21,15 @@ export function FailedStep({ flow, state: { failure, picked } }: StepProps<'fail
   const { device } = useRuntime();
   const os = device.os().name;
   const sensor = `${picked.device.model} ${picked.device.suffix}`;
-  const footer = (
-    <>
-      {failure !== 'notASensor' && <ActionButton label={t('common.retry')} onPress={flow.retry} />}
-      <ActionButton look="link" label={t('pairing.pickAnother')} onPress={flow.back} />
-    </>
-  );
+  const retry = { label: t('common.retry'), onPress: flow.retry };
+  const another = { label: t('pairing.pickAnother'), onPress: flow.back };
+  const mayRetry = failure !== 'notASensor';
   return (
-    <StepPage part="connect" footer={footer}>
+    <StepPage
+      part="connect"
+      footer={<ActionButton {...(mayRetry ? retry : another)} />}
+      links={mayRetry && <ActionButton look="link" {...another} />}
+    >
       <Notice
         icon={icons[failure]}
         title={t(`pairing.failures.${failure}.title`)}

@@ -8,7 +8,7 @@ import { useObservable } from '../../Helpers/useObservable';
 import type { Candidate } from '../../Services/Pairing/candidates';
 import { useIsTextLarge } from '../../Theme';
 import { CandidateRow } from './CandidateRow';
-import { WakeHelp } from './HelpStep';
+import { HelpStep } from './HelpStep';
 import { ObstacleStep } from './ObstacleStep';
 import { SearchHeader } from './SearchHeader';
 import { StepPage, type StepProps } from './StepPage';
@@ -55,13 +55,19 @@ export function FindStep({ flow, state, onHelp }: Props) {
   }
 
   const found = hasEnded ? rows.filter(row => row.addedAs === null || row.locked).length : null;
+  if (found === 0) {
+    const names = rows.map(row => row.addedAs).join(', ');
+    const detail = names ? t('pairing.find.onlyAdded', { names }) : undefined;
+    return <HelpStep title={t('pairing.find.nothing')} detail={detail} action={retry} />;
+  }
+
   // In a long list the row that lit up may be out of sight, and the list must not scroll by itself.
   const shortcut = touched
     ? {
         label: t('pairing.find.pickTouched', { sensor: `${touched.model} ${touched.suffix}` }),
         onPress: () => flow.pick(touched.key),
       }
-    : { label: t('pairing.help.link'), onPress: onHelp };
+    : { label: t(isLarge ? 'pairing.help.shortLink' : 'pairing.help.link'), onPress: onHelp };
   // Side by side, so that no button takes the place of a row under a finger.
   const links = (
     <View style={styles.links}>
@@ -71,18 +77,13 @@ export function FindStep({ flow, state, onHelp }: Props) {
       {hasEnded && <ActionButton look="link" {...retry} />}
     </View>
   );
-  const outro = (
-    <View style={styles.outro}>
-      {found === 0 && <WakeHelp />}
-      {found !== 0 && isLarge && (
-        <AppText variant="small" tone="muted" centered>
-          {t('pairing.find.instruction')}
-        </AppText>
-      )}
-    </View>
-  );
+  const outro = isLarge ? (
+    <AppText variant="small" tone="muted" centered style={styles.outro}>
+      {t('pairing.find.instruction')}
+    </AppText>
+  ) : undefined;
   return (
-    <StepPage part="find" ownsScrolling footer={found === 0 ? <ActionButton {...retry} /> : links}>
+    <StepPage part="find" ownsScrolling footer={links}>
       <FlatList
         data={rows}
         renderItem={renderRow}

@@ -7,7 +7,7 @@ import { useIsTextLarge } from '../../Theme';
 import { StepPage } from './StepPage';
 import { useStyles } from './styles';
 
-export function WakeHelp() {
+function WakeHelp() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLarge = useIsTextLarge();
@@ -34,16 +34,24 @@ export function WakeHelp() {
   );
 }
 
-export function HelpStep({ onSearch }: { onSearch(): void }) {
-  const { t } = useTranslation();
+interface Props {
+  title: string;
+  detail?: string;
+  action: { label: string; onPress(): void };
+}
+
+/** How to wake each make of sensor: on request, or when a search has found nothing new. */
+export function HelpStep({ title, detail, action }: Props) {
   return (
-    <StepPage
-      part="find"
-      footer={<ActionButton label={t('pairing.help.search')} onPress={onSearch} />}
-    >
-      <AppText role="heading" aria-level={2} variant="heading" centered>
-        {t('pairing.help.title')}
+    <StepPage part="find" footer={<ActionButton {...action} />}>
+      <AppText role="heading" aria-level={2} aria-live="polite" variant="heading" centered>
+        {title}
       </AppText>
+      {detail !== undefined && (
+        <AppText variant="small" centered>
+          {detail}
+        </AppText>
+      )}
       <WakeHelp />
     </StepPage>
   );

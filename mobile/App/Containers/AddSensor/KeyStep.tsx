@@ -14,28 +14,23 @@ export function KeyStep({ flow, state: { picked, problem } }: StepProps<'key'>) 
   const { model, suffix, locked } = picked.device;
   const needsAddress = locked === 'keyAndAddress';
   const submit = () => flow.unlock({ key, address });
-  const wrong = t(needsAddress ? 'pairing.key.wrongPair' : 'pairing.key.wrongKey');
+  const keyErrors = {
+    keyFormat: t('pairing.key.keyFormat'),
+    wrongKey: t(needsAddress ? 'pairing.key.wrongPair' : 'pairing.key.wrongKey'),
+    addressFormat: null,
+  };
 
   return (
     <StepPage part="connect" footer={<ActionButton label={t('link.continue')} onPress={submit} />}>
       <AppText role="heading" aria-level={2} variant="heading">
         {t('pairing.key.title')}
       </AppText>
-      <AppText variant="small" tone="muted">
-        {t('pairing.key.message', { sensor: `${model} ${suffix}` })}
-      </AppText>
       <TextField
         {...asTyped}
         autoFocus
         label={t('pairing.key.label')}
         hint={t('pairing.key.hint')}
-        error={
-          problem === 'keyFormat'
-            ? t('pairing.key.keyFormat')
-            : problem === 'wrongKey'
-              ? wrong
-              : null
-        }
+        error={problem && keyErrors[problem]}
         value={key}
         onChangeText={setKey}
         onSubmitEditing={submit}
@@ -51,6 +46,10 @@ export function KeyStep({ flow, state: { picked, problem } }: StepProps<'key'>) 
           onSubmitEditing={submit}
         />
       )}
+      {/* Last, so that the field and its error stay in sight above the keyboard. */}
+      <AppText variant="small">
+        {t('pairing.key.message', { sensor: `${model} ${suffix}` })}
+      </AppText>
     </StepPage>
   );
 }

@@ -4,7 +4,7 @@ import { ActionButton } from '../../Components/ActionButton';
 import { AppText } from '../../Components/AppText';
 import { Notice } from '../../Components/Notice';
 import type { Obstacle } from '../../Services/Bluetooth/Readiness';
-import { useObstacle } from '../LinkNotice/useObstacle';
+import { useObstacleWords } from '../LinkNotice/useObstacleWords';
 import { StepPage } from './StepPage';
 
 interface Props {
@@ -16,21 +16,21 @@ interface Props {
 export function ObstacleStep({ obstacle, onRetry }: Props) {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
-  const { remedy, alternative, ...notice } = useObstacle(obstacle);
+  const { remedy, alternative, ...notice } = useObstacleWords()(obstacle);
   const resumes = !onRetry && obstacle !== 'notAsked' && obstacle !== 'unsupported';
-  const footer = (
+  const footer = remedy ? (
+    <ActionButton {...remedy} />
+  ) : (
+    <ActionButton look="outlined" label={t('common.close')} onPress={goBack} />
+  );
+  const links = (
     <>
-      {remedy ? (
-        <ActionButton {...remedy} />
-      ) : (
-        <ActionButton look="outlined" label={t('common.close')} onPress={goBack} />
-      )}
       {alternative && <ActionButton look="link" {...alternative} />}
       {onRetry && <ActionButton look="link" label={t('common.retry')} onPress={onRetry} />}
     </>
   );
   return (
-    <StepPage footer={footer}>
+    <StepPage footer={footer} links={links}>
       <Notice {...notice}>
         {resumes && (
           <AppText variant="small" tone="muted" centered>

@@ -29,7 +29,6 @@ export const SearchHeader = memo(({ flow, found }: Props) => {
   const [minHeight, setMinHeight] = useState(0);
   // With large text the rows need the room.
   const isLarge = useIsTextLarge();
-  const result = found ? t('pairing.find.found', { count: found }) : t('pairing.find.nothing');
   return (
     <View
       style={[styles.intro, { minHeight }]}
@@ -37,18 +36,16 @@ export const SearchHeader = memo(({ flow, found }: Props) => {
     >
       {!isLarge && <Radar icon="bluetooth" active={found === null} />}
       <AppText role="heading" aria-level={2} aria-live="polite" variant="heading" centered>
-        {found === null ? t('pairing.find.searching') : result}
+        {found === null ? t('pairing.find.searching') : t('pairing.find.found', { count: found })}
       </AppText>
-      {!isLarge && found !== 0 && (
+      {!isLarge && (
         <AppText variant="small" tone="muted" centered>
           {t('pairing.find.instruction')}
         </AppText>
       )}
-      {found !== 0 && (
-        <AppText variant="smallStrong" tone="muted" centered>
-          {found === null ? <Countdown flow={flow} /> : t('pairing.find.ended')}
-        </AppText>
-      )}
+      <AppText variant="smallStrong" tone="muted" centered>
+        {found === null ? <Countdown flow={flow} /> : t('pairing.find.ended')}
+      </AppText>
     </View>
   );
 });

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../Components/Page';
 import { StepBar } from '../../Components/Pairing/StepBar';
 import type { PairingFlow } from '../../Services/Pairing/flow';
 import type { StateAt, Step } from '../../Services/Pairing/machine';
+import { useIsTextLarge } from '../../Theme';
 
 export interface StepProps<At extends Step> {
   flow: PairingFlow;
@@ -15,11 +16,14 @@ const parts = ['find', 'connect', 'name'] as const;
 
 interface Props extends Omit<ComponentProps<typeof Page>, 'title' | 'header'> {
   part?: (typeof parts)[number];
+  /** Lesser ways on. They stand under the main button, or with large text after the content. */
+  links?: ReactNode;
 }
 
-export function StepPage({ part, ...page }: Props) {
+export function StepPage({ part, links, footer, children, ...page }: Props) {
   const { t } = useTranslation();
   const { goBack } = useNavigation();
+  const isLarge = useIsTextLarge();
   const bar = part && (
     <StepBar
       label={t(`pairing.parts.${part}`)}
@@ -27,5 +31,16 @@ export function StepPage({ part, ...page }: Props) {
       steps={parts.length}
     />
   );
-  return <Page title={t('pairing.title')} onBack={goBack} header={bar} {...page} />;
+  const pinned = footer && (
+    <>
+      {footer}
+      {!isLarge && links}
+    </>
+  );
+  return (
+    <Page title={t('pairing.title')} onBack={goBack} header={bar} footer={pinned} {...page}>
+      {children}
+      {isLarge && links}
+    </Page>
+  );
 }

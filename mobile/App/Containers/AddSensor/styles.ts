@@ -8,8 +8,8 @@ export const useStyles = themedStyles(palette => ({
 
   list: { paddingHorizontal: space.s },
   links: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  outro: { gap: space.m, padding: space.s },
-  intro: { gap: space.s, paddingHorizontal: space.s, paddingVertical: space.m },
+  outro: { padding: space.s },
+  intro: { gap: space.s, padding: space.s, paddingBottom: space.m },
   candidate: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,6 +3,7 @@ import type { Sensor } from '@sensor-companion/core/model';
 import { isQuietAt } from '@sensor-companion/core/rules';
 import { rulesOf } from '@sensor-companion/core/sensorTypes';
 import { useDropMessage } from '../../Components/DropMessage';
+import { scanNeedsBackgroundLocation } from '../../Services/Device/Permissions';
 import { useLiveWay, useMute } from '../../Stores/Alerts';
 import { useBluetoothReadiness, useLinkStatus } from '../../Stores/Bluetooth';
 import { useReadOnly } from '../../Stores/Connection';
@@ -10,6 +11,7 @@ import { usePermission } from '../../Stores/Permissions';
 import { useRuntime } from '../../Stores/RuntimeProvider';
 import { useSensorsStatus } from '../../Stores/Sensors';
 import { useChangeSettings } from '../../Stores/Settings';
+import { useObstacleWords } from '../LinkNotice/useObstacleWords';
 import { useWording } from '../SensorPanels/useWording';
 import { ruleNameOf } from '../SettingsFields/ruleName';
 
@@ -87,14 +89,23 @@ function useQuietFinding(sensor: Sensor): Finding {
 
 function useBluetoothFinding(sensor: Sensor): Finding {
   const { t } = useWording();
-  const { readiness, mend } = useBluetoothReadiness();
+  const navigation = useNavigation();
+  const readiness = useBluetoothReadiness();
+  const wordsFor = useObstacleWords();
   const contact = useLinkStatus(sensor.id)?.contact;
   const heardElsewhere = sensor.state === 'connected';
   if (readiness !== 'ready' && readiness !== 'checking') {
-    const text = t('alerts.check.bluetooth.off');
+    const { title, message, remedy } = wordsFor(readiness);
+    const text = t('alerts.check.bluetooth.off', { why: title });
     return readiness === 'unsupported'
       ? { level: 'limit', text }
-      : found('problem', text, t('alerts.check.bluetooth.mend'), mend);
+      : { level: 'problem', text: remedy ? text : `${text} ${message}`, remedy };
+  }
+  if (contact === 'rejected') {
+    const openDashboard = () =>
+      navigation.navigate('Dashboard', { sensorId: sensor.id }, { pop: true });
+    const text = t('alerts.check.bluetooth.rejected');
+    return found('problem', text, t('alerts.check.bluetooth.mend'), openDashboard);
   }
   if (contact === 'connected' || contact === 'heard') {
     return good(t('alerts.check.bluetooth.good'));
@@ -114,6 +125,7 @@ function useBackgroundFindings(sensor: Sensor): Finding[] {
   const permissions = {
     battery: usePermission('unrestrictedBattery'),
     exactAlarms: usePermission('exactAlarms'),
+    location: usePermission('backgroundLocation'),
   };
   const limit = (key: 'notHeard' | 'ios'): Finding => ({
     level: 'limit',
@@ -124,8 +136,11 @@ function useBackgroundFindings(sensor: Sensor): Finding[] {
     const text = t(`alerts.check.background.${name}`);
     return status === 'granted' ? [] : [found('limit', text, t('alerts.allow'), mend)];
   };
+  const [needsLocation] = scanNeedsBackgroundLocation(os) ? unlessGranted('location') : [];
   return [
-    link?.heardInBackground ? good(t('alerts.check.background.heard')) : limit('notHeard'),
+    link?.heardInBackground
+      ? good(t('alerts.check.background.heard'))
+      : (needsLocation ?? limit('notHeard')),
     ...(os.name === 'ios' ? [limit('ios')] : unlessGranted('battery')),
     ...(rulesOf(sensor.type).some(rule => rule.upcoming) ? unlessGranted('exactAlarms') : []),
   ];

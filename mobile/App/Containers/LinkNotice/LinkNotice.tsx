@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Sensor } from '@sensor-companion/core/model';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../Components/Banner';
@@ -6,12 +7,11 @@ import { traitsOf } from '../../Services/Bluetooth/Drivers';
 import type { Obstacle } from '../../Services/Bluetooth/Readiness';
 import { useBluetoothReadiness, useLinkStatus } from '../../Stores/Bluetooth';
 import { useHousehold, useRuntime } from '../../Stores/RuntimeProvider';
-import { useNavigation } from '@react-navigation/native';
-import { useObstacle } from './useObstacle';
+import { useObstacleWords } from './useObstacleWords';
 
 function ObstacleBanner({ obstacle }: { obstacle: Obstacle }) {
   const { t } = useTranslation();
-  const { icon, title, remedy } = useObstacle(obstacle);
+  const { icon, title, remedy } = useObstacleWords()(obstacle);
   return <Banner icon={icon} title={title} detail={t('link.notListening')} action={remedy} />;
 }
 
@@ -28,7 +28,8 @@ function RejectedBanner({ sensor }: { sensor: Sensor }) {
       detail={t('link.keyChanged.detail')}
       action={{
         label: t('link.keyChanged.enter'),
-        onPress: () => navigation.navigate('AddSensor'),
+        // Add Sensor ends on the Dashboard again.
+        onPress: () => navigation.dispatch(StackActions.replace('AddSensor')),
       }}
     />
   ) : (
@@ -46,7 +47,7 @@ function RejectedBanner({ sensor }: { sensor: Sensor }) {
 export function LinkNotice({ sensor }: { sensor: Sensor }) {
   const { t } = useTranslation();
   const status = useLinkStatus(sensor.id);
-  const { readiness } = useBluetoothReadiness();
+  const readiness = useBluetoothReadiness();
 
   if (status?.contact === 'rejected') {
     return <RejectedBanner sensor={sensor} />;

@@ -41,8 +41,8 @@ export interface SensorPanel extends PanelCharts {
   useHeadline?(sensor: Sensor, wording: Wording): Headline | undefined;
   /** The type's own rows on the Dashboard, such as Arm or Ring. */
   Controls?: ComponentType<{ sensor: Sensor }>;
-  /** Says in plain words what will happen under these settings. */
-  setupSentence?(settings: SensorSettings, wording: Wording): string;
+  /** Says in plain words what will happen under these settings, which may be edits to `saved`. */
+  setupSentence?(settings: SensorSettings, wording: Wording, saved?: Sensor): string;
   /** The second line of a preset's tile, given the settings that it makes: "1 to 7 °C". */
   presetDetail?(settings: SensorSettings, wording: Wording): string;
   /** The type's own settings: under the presets in quick setup, and above the rules in Settings. */

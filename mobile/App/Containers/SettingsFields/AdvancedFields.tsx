@@ -7,6 +7,7 @@ import { Fold } from '../../Components/Fold';
 import type { Delivery } from '../../Services/Collector/Collector';
 import { panelOf } from '../SensorPanels';
 import type { SettingsFieldsProps } from '../SensorPanels/SensorPanel';
+import { hasSetupError } from './checkDraft';
 import { IntervalField } from './IntervalField';
 import { RuleFields } from './RuleFields';
 
@@ -15,8 +16,6 @@ interface Props extends SettingsFieldsProps {
   intervalDelivery?: Delivery;
   children?: ReactNode;
 }
-
-const FOLDED_FIELDS = /^(reportIntervalSec|calibrationOffset|rules\.silence\.)|\.delayMin$/;
 
 /** The fold that quick setup and Settings share. It cannot be closed over an error. */
 export function AdvancedFields({ type, intervalDelivery, children, ...form }: Props) {
@@ -27,9 +26,9 @@ export function AdvancedFields({ type, intervalDelivery, children, ...form }: Pr
   const measures = Object.values(signals).some(kind => readingKinds[kind].nature === 'measurement');
   const hasInterval = measures || (intervalDelivery ?? 'onPhone') !== 'onPhone';
   const canFallSilent = rules.includes(silenceRule) && !form.sensor?.eventOnly;
-  const hasError = Object.keys(form.errors).some(field => FOLDED_FIELDS.test(field));
+  const toggle = (wanted: boolean) => setOpen(wanted || hasSetupError(form.errors));
   return (
-    <Fold title={t('settings.advanced')} open={open || hasError} onToggle={setOpen}>
+    <Fold title={t('settings.advanced')} open={open} onToggle={toggle}>
       {hasInterval && <IntervalField {...form} delivery={intervalDelivery} />}
       {OwnFields && <OwnFields {...form} />}
       {canFallSilent && <RuleFields {...form} type={type} rule={silenceRule} />}

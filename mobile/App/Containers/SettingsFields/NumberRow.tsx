@@ -22,7 +22,7 @@ interface Props {
   showsPlus?: boolean;
   error?: string;
   note?: string;
-  trailing?: ReactNode;
+  toggle?: ReactNode;
   children?: ReactNode;
 }
 
@@ -71,23 +71,21 @@ export function NumberRow({ title, value, onChange, unit, min, max, decimals = 0
       title={title}
       error={error}
       note={row.note}
+      toggle={row.toggle}
       control={
-        <>
-          <Stepper
-            label={title}
-            text={kept ?? (isNumber ? written : '')}
-            unit={unit}
-            signed={min < 0}
-            invalid={error !== undefined}
-            onType={type}
-            onBlur={() => setTyped(typed && { ...typed, editing: false })}
-            onDown={down === undefined || value <= min ? undefined : stepTo(down)}
-            onUp={up === undefined || value >= max ? undefined : stepTo(up)}
-            downLabel={t('settings.lower', { title })}
-            upLabel={t('settings.raise', { title })}
-          />
-          {row.trailing}
-        </>
+        <Stepper
+          label={title}
+          text={kept ?? (isNumber ? written : '')}
+          unit={unit}
+          signed={min < 0}
+          invalid={error !== undefined}
+          onType={type}
+          onBlur={() => setTyped(typed && { ...typed, editing: false })}
+          onDown={down === undefined || value <= min ? undefined : stepTo(down)}
+          onUp={up === undefined || value >= max ? undefined : stepTo(up)}
+          downLabel={t('settings.lower', { title })}
+          upLabel={t('settings.raise', { title })}
+        />
       }
     >
       {row.children}

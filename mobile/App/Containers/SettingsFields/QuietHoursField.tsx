@@ -27,7 +27,7 @@ export function QuietHoursField({ rule, ruleName, change, errors }: Props) {
       title={t('settings.quiet.title')}
       error={errors[`rules.${event}.quietStart`] ?? errors[`rules.${event}.quietEnd`]}
       note={isOn ? t('settings.quiet.note') : undefined}
-      control={
+      toggle={
         <Toggle
           label={t('settings.quiet.of', { rule: ruleName })}
           value={isOn}

@@ -14,3 +14,7 @@ export function checkDraft(
   }
   return { settings: mergeSettings(saved, edits), errors };
 }
+
+/** The name bears on nothing else in the form. */
+export const hasSetupError = (errors: SettingsFieldsProps['errors']): boolean =>
+  Object.keys(errors).some(field => field !== 'name');

@@ -10,6 +10,10 @@ import { useWording } from '../useWording';
 import { weekdayName, WEEKDAYS } from './wakeText';
 
 const TIME_FIELD_WIDTH = 140;
+/** Seven chips of 44 points then fit a phone of 360. */
+const CHIP_GAP = 3;
+/** Where seven days do not fit on a line, they break here, so that none is left alone. */
+const HALF_WEEKS = [WEEKDAYS.slice(0, 4), WEEKDAYS.slice(4)];
 
 export function WakeWindowFields({ settings, change, errors }: SettingsFieldsProps) {
   const { t, format } = useWording();
@@ -17,6 +21,24 @@ export function WakeWindowFields({ settings, change, errors }: SettingsFieldsPro
   const flexBasis = TIME_FIELD_WIDTH * useTextScale();
   const window = settings.config as WakeWindow;
   const { days } = window;
+
+  function dayChip(weekday: number) {
+    const on = wakesOn(days, weekday);
+    return (
+      <Tappable
+        key={weekday}
+        role="checkbox"
+        aria-checked={on}
+        onPress={() => change({ config: { days: days ^ (1 << weekday) } })}
+        style={[styles.day, on && styles.chosen]}
+      >
+        <AppText variant={on ? 'smallStrong' : 'small'} tone={on ? 'onAccent' : 'muted'}>
+          {weekdayName(weekday, format)}
+        </AppText>
+      </Tappable>
+    );
+  }
+
   return (
     <View style={styles.fields}>
       {(days !== wakeDays.none || errors['config.latest'] !== undefined) && (
@@ -36,22 +58,11 @@ export function WakeWindowFields({ settings, change, errors }: SettingsFieldsPro
       )}
       <Section title={t('sleep.days')}>
         <View style={styles.days}>
-          {WEEKDAYS.map(weekday => {
-            const on = wakesOn(days, weekday);
-            return (
-              <Tappable
-                key={weekday}
-                role="checkbox"
-                aria-checked={on}
-                onPress={() => change({ config: { days: days ^ (1 << weekday) } })}
-                style={[styles.day, on && styles.chosen]}
-              >
-                <AppText variant={on ? 'smallStrong' : 'small'} tone={on ? 'onAccent' : 'muted'}>
-                  {weekdayName(weekday, format)}
-                </AppText>
-              </Tappable>
-            );
-          })}
+          {HALF_WEEKS.map(half => (
+            <View key={half[0]} style={[styles.half, { flexGrow: half.length }]}>
+              {half.map(dayChip)}
+            </View>
+          ))}
         </View>
       </Section>
     </View>
@@ -62,7 +73,8 @@ const useStyles = themedStyles(palette => ({
   fields: { gap: space.m },
   times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.m },
   time: { flexGrow: 1 },
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: space.xs },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP, paddingTop: space.xs },
+  half: { flexDirection: 'row', gap: CHIP_GAP },
   day: {
     flexGrow: 1,
     minWidth: size.touch,

@@ -53,7 +53,7 @@ function LimitField({ side, settings, change, errors, liveValue }: SettingsField
     <Toggle label={t(`settings.limits.${side}Switch`)} value={limit !== null} onChange={switchTo} />
   );
   if (limit === null) {
-    return <FieldRow title={title} control={toggle} />;
+    return <FieldRow title={title} toggle={toggle} />;
   }
   return (
     <NumberRow
@@ -66,7 +66,7 @@ function LimitField({ side, settings, change, errors, liveValue }: SettingsField
       steps={unit === 'celsius' ? 0.5 : 1}
       decimals={1}
       error={errors[`rules.${event}.${fieldOf[side]}`]}
-      trailing={toggle}
+      toggle={toggle}
     />
   );
 }
@@ -85,7 +85,10 @@ export function LimitFields(form: SettingsFieldsProps) {
   );
 }
 
-/** In quick setup, a preset's limits can be changed on the spot. In Settings they are under the rule. */
-export function SetupLimits(form: SettingsFieldsProps) {
-  return form.sensor || form.settings.preset === 'room' ? null : <LimitFields {...form} />;
-}
+/** In quick setup, Custom's limits stand open. In Settings, limits are always under their rule. */
+export const CustomLimits = (form: SettingsFieldsProps) =>
+  !form.sensor && form.settings.preset === 'custom' && <LimitFields {...form} />;
+
+/** In quick setup, any other preset's limits are folded away. */
+export const PresetLimits = (form: SettingsFieldsProps) =>
+  !form.sensor && form.settings.preset !== 'custom' && <LimitFields {...form} />;

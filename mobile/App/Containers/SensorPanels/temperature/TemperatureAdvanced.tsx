@@ -9,6 +9,7 @@ import { useFormat } from '../../../Localization/FormatContext';
 import { NumberRow } from '../../SettingsFields/NumberRow';
 import type { SettingsFieldsProps } from '../SensorPanel';
 import { CalibrationField } from './CalibrationField';
+import { PresetLimits } from './LimitFields';
 
 const DELAYS_MIN = [0, 1, 2, 5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 360, 720, 1440];
 
@@ -24,6 +25,18 @@ export function TemperatureAdvanced(form: SettingsFieldsProps) {
   return (
     <>
       <CalibrationField {...form} />
+      <FieldRow
+        title={t('settings.unit.title')}
+        note={t(settings.unit ? 'settings.unit.fixed' : 'settings.unit.follows')}
+      >
+        <Segments
+          label={t('settings.unit.title')}
+          options={units}
+          value={settings.unit}
+          onChange={unit => change({ unit })}
+        />
+      </FieldRow>
+      <PresetLimits {...form} />
       <NumberRow
         title={t('settings.delay.title')}
         value={delayMin}
@@ -39,17 +52,6 @@ export function TemperatureAdvanced(form: SettingsFieldsProps) {
             : t('settings.delay.none')
         }
       />
-      <FieldRow
-        title={t('settings.unit.title')}
-        note={t(settings.unit ? 'settings.unit.fixed' : 'settings.unit.follows')}
-      >
-        <Segments
-          label={t('settings.unit.title')}
-          options={units}
-          value={settings.unit}
-          onChange={unit => change({ unit })}
-        />
-      </FieldRow>
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { alertRuleOf, ruleStateOf } from '@sensor-companion/core/rules';
+import { alertRuleOf } from '@sensor-companion/core/rules';
 import { limitOn, sideBroken, sides, temperatureRule } from '@sensor-companion/core/sensorTypes';
 import type { SensorPanel } from '../SensorPanel';
 import { temperatureCharts } from './charts';
-import { SetupLimits } from './LimitFields';
+import { CustomLimits } from './LimitFields';
 import { RehearsedLimits } from './RehearsedLimits';
-import { presetDetail, setupSentence } from './setupWording';
+import { presetDetail, settlesUntil, setupSentence } from './setupWording';
 import { TemperatureAdvanced } from './TemperatureAdvanced';
 
 export const temperaturePanel: SensorPanel = {
@@ -23,14 +23,13 @@ export const temperaturePanel: SensorPanel = {
     if (side === null) {
       return { text, status: { text: t('settings.limits.inRange'), tone: 'good' } };
     }
-    const settleUntil = ruleStateOf(sensor.ruleStates, temperatureRule)?.settleUntil ?? 0;
-    return Date.parse(reading.at) < settleUntil
+    return Date.parse(reading.at) < settlesUntil(sensor)
       ? { text, status: { text: t('settings.limits.settling'), tone: 'muted' } }
       : { text, tone: 'bad', status: { text: t(`settings.limits.${side}`), tone: 'bad' } };
   },
   setupSentence,
   presetDetail,
-  Fields: SetupLimits,
+  Fields: CustomLimits,
   ruleFields: { [temperatureRule.event]: RehearsedLimits },
   AdvancedFields: TemperatureAdvanced,
 };

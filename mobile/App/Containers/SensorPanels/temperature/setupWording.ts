@@ -1,5 +1,5 @@
-import type { SensorSettings } from '@sensor-companion/core/model';
-import { alertRuleOf, silenceRule } from '@sensor-companion/core/rules';
+import type { Sensor, SensorSettings } from '@sensor-companion/core/model';
+import { alertRuleOf, ruleStateOf, silenceRule } from '@sensor-companion/core/rules';
 import { temperatureRule } from '@sensor-companion/core/sensorTypes';
 import { MINUTE } from '@sensor-companion/core/time';
 import { fromCelsius, roundToTenth } from '@sensor-companion/core/units';
@@ -28,7 +28,11 @@ export function presetDetail(settings: SensorSettings, wording: Wording): string
   return wording.t(`setup.temperature.range.${limits?.which ?? 'none'}`, { ...limits });
 }
 
-export function setupSentence(settings: SensorSettings, wording: Wording): string {
+/** Until when the sensor's limits wait for it to come into range. Zero once it has. */
+export const settlesUntil = ({ ruleStates }: Sensor): number =>
+  ruleStateOf(ruleStates, temperatureRule)?.settleUntil ?? 0;
+
+export function setupSentence(settings: SensorSettings, wording: Wording, saved?: Sensor): string {
   const { t, format } = wording;
   const limits = limitsInWords(settings, wording);
   const watchesSilence = alertRuleOf(settings, silenceRule).enabled;
@@ -46,5 +50,6 @@ export function setupSentence(settings: SensorSettings, wording: Wording): strin
     watchesSilence ? 'setup.temperature.alertOrSilence' : 'setup.temperature.alert',
     { condition },
   );
-  return settings.preset === null ? promise : `${promise} ${t('setup.temperature.settles')}`;
+  const settles = !saved || settings.preset !== saved.preset || wording.now < settlesUntil(saved);
+  return settles ? `${promise} ${t('setup.temperature.settles')}` : promise;
 }
