@@ -42,6 +42,11 @@ const edge = fc.record({ row: fc.nat(), nudge: fc.constantFrom(0, 1, -1, 77 * SE
 const scenario = fc.record({
   place: fc.constantFrom(...places),
   stretches: fc.array(stretch, { minLength: 1, maxLength: 8 }),
+  /** The zone of the phone that sends each batch, where it is not the chart's. */
+  sentFrom: fc.array(fc.constantFrom(null, null, 'UTC', 'Asia/Kolkata', 'Mars/Olympus'), {
+    minLength: 4,
+    maxLength: 4,
+  }),
   batchOf: fc.array(fc.nat(3), { minLength: 1, maxLength: 40 }),
   views: fc.array(
     fc.record({
@@ -94,39 +99,43 @@ test('series, gaps and statistics equal a plain computation for any range, zone 
   const server = await serverForTest();
   let runs = 0;
   await fc.assert(
-    fc.asyncProperty(scenario, async ({ place: [timeZone, moment], stretches, batchOf, views }) => {
-      const owner = await server.signIn(`owner${++runs}@example.org`);
-      const rows = rowsAround(Date.parse(moment), stretches).filter(
-        ({ at }) => at < server.clock.now(),
-      );
-      const sensor = await addSensorWithHistory(owner);
-      for (const batch of [2, 0, 3, 1, 2]) {
-        await sensor.upload(
-          rows.filter((_, index) => batchOf[index % batchOf.length] === batch).reverse(),
+    fc.asyncProperty(
+      scenario,
+      async ({ place: [timeZone, moment], stretches, sentFrom, batchOf, views }) => {
+        const owner = await server.signIn(`owner${++runs}@example.org`);
+        const rows = rowsAround(Date.parse(moment), stretches).filter(
+          ({ at }) => at < server.clock.now(),
         );
-      }
+        const sensor = await addSensorWithHistory(owner);
+        for (const batch of [2, 0, 3, 1, 2]) {
+          await sensor.upload(
+            rows.filter((_, index) => batchOf[index % batchOf.length] === batch).reverse(),
+            sentFrom[batch] ?? timeZone,
+          );
+        }
 
-      for (const { ends, points, cut } of views) {
-        const times = ends.map(({ row, nudge }) => rows[row % rows.length].at + nudge);
-        const range = { from: Math.min(...times), to: Math.max(...times) + 1 };
-        const request = { ...range, kind: 'temperature', points, timeZone };
-        const served = await sensor.series(request);
-        expectPlainResult(served, rows, request);
+        for (const { ends, points, cut } of views) {
+          const times = ends.map(({ row, nudge }) => rows[row % rows.length].at + nudge);
+          const range = { from: Math.min(...times), to: Math.max(...times) + 1 };
+          const request = { ...range, kind: 'temperature', points, timeZone };
+          const served = await sensor.series(request);
+          expectPlainResult(served, rows, request);
 
-        expect(seriesOf(rows, request)).toMatchObject(nearSeries(served));
-        const cached = seriesOf(rows.slice(0, cut % rows.length), request);
-        expect(joinSeries(cached, rows)).toMatchObject(nearSeries(served));
+          expect(seriesOf(rows, request)).toMatchObject(nearSeries(served));
+          const cached = seriesOf(rows.slice(0, cut % rows.length), request);
+          expect(joinSeries(cached, rows)).toMatchObject(nearSeries(served));
 
-        const outside = await owner.call(
-          getExcursions,
-          sensor.queryFor({ ...range, low: 0, high: 25 }),
-        );
-        const inRange = rows.filter(({ at }) => at >= range.from && at < range.to);
-        expect(outside.seconds).toBe(
-          plainOutside(inRange, range.to, ({ value }) => value <= -0.05 || value >= 25.05),
-        );
-      }
-    }),
+          const outside = await owner.call(
+            getExcursions,
+            sensor.queryFor({ ...range, low: 0, high: 25 }),
+          );
+          const inRange = rows.filter(({ at }) => at >= range.from && at < range.to);
+          expect(outside.seconds).toBe(
+            plainOutside(inRange, range.to, ({ value }) => value <= -0.05 || value >= 25.05),
+          );
+        }
+      },
+    ),
     { seed: 20270104, numRuns: 80, endOnFailure: true },
   );
 });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { limits } from '../model';
+import { limits, TimeZone } from '../model';
 import { route } from './route';
 
 export const uploadReadings = route({
@@ -13,6 +13,8 @@ export const uploadReadings = route({
       v.array(v.unknown()),
       v.maxLength(limits.batchReadings, `A batch holds at most ${limits.batchReadings} readings.`),
     ),
+    /** The phone's. It only speeds up charts in that zone, so an unknown one refuses nothing. */
+    timeZone: v.fallback(v.optional(TimeZone), undefined),
   }),
   reply: v.object({
     stored: v.number(),

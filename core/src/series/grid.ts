@@ -52,6 +52,17 @@ export function gridFor(range: TimeRange, points: number, timeZone: string, minS
   }
 }
 
+/** Finds the end of the local day that holds a moment. Asking about the same day again is free. */
+export function midnightFinder(timeZone: string): (at: number) => number {
+  let [from, to] = [0, 0];
+  return at => {
+    if (at < from || at >= to) {
+      [from = at, to = at] = gridOf({ from: at, to: at + 1 }, DAY, timeZone).edges;
+    }
+    return to;
+  };
+}
+
 /** The index of the first item for which `isPast` holds, in a list where it then holds for all. */
 export function firstIndex<Item>(items: readonly Item[], isPast: (item: Item) => boolean): number {
   let [low, high] = [0, items.length];
@@ -66,12 +77,15 @@ export function firstIndex<Item>(items: readonly Item[], isPast: (item: Item) =>
   return low;
 }
 
-/** Finds the bucket that holds a moment. Asking about the same bucket again is free. */
+/** Finds the bucket that holds a moment. The same bucket again, or the next, needs no search. */
 export function bucketFinder({ edges }: Grid): (at: number) => TimeRange {
   let bucket = { from: 0, to: 0 };
+  let index = 0;
+  const search = (at: number) => firstIndex(edges, edge => edge > at);
   return at => {
     if (at < bucket.from || at >= bucket.to) {
-      const index = firstIndex(edges, edge => edge > at);
+      const isNext = at >= (edges[index] ?? Infinity) && at < (edges[index + 1] ?? -Infinity);
+      index = isNext ? index + 1 : search(at);
       bucket = { from: edges[index - 1] ?? -Infinity, to: edges[index] ?? Infinity };
     }
     return bucket;

@@ -31,7 +31,9 @@ export function startHousehold(runtime: Foundation, session: Session) {
   const readings = createEmitter<SensorSample>();
   own(readings.subscribe(sensors.hear));
   const queue = openQueue(runtime.device, session.accountId);
-  const uploader = own(startUploader({ api, clock, queue, readings }));
+  const uploader = own(
+    startUploader({ api, clock, queue, readings, locale: runtime.device.locale }),
+  );
   void queue.recent().then(samples => samples.forEach(sensors.hear));
   const alerts = own(startAlerts({ ...runtime, session, sensors, readings }));
   const live = own(startLiveChannel({ ...runtime, session, sensors, bookmark: alerts.bookmark }));

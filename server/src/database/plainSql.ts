@@ -10,11 +10,16 @@ export async function runSql<Row>({ db, engine }: Source, text: string, paramete
   return (await db.executeQuery<Row>(CompiledQuery.raw(numbered, parameters))).rows;
 }
 
-/** A condition on a column of whole numbers, with the whole list as its one parameter. */
-export const isAnyOf = ({ engine }: Source, numbers: number[]) =>
-  engine === 'sqlite'
-    ? { condition: 'in (select value from json_each(?))', parameter: JSON.stringify(numbers) }
-    : { condition: '= any(?)', parameter: numbers };
+/** A condition on a column of whole numbers, whose text is the same for a list of any length. */
+export function isAnyOf({ engine }: Source, numbers: number[]) {
+  const [first = 0] = numbers;
+  if (numbers.every((number, index) => number === first + index)) {
+    return { condition: 'between ? and ?', parameters: [first, first + numbers.length - 1] };
+  }
+  return engine === 'sqlite'
+    ? { condition: 'in (select value from json_each(?))', parameters: [JSON.stringify(numbers)] }
+    : { condition: '= any(?)', parameters: [numbers] };
+}
 
 export function* inChunks<Item>(items: readonly Item[], size: number): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) {

@@ -13,16 +13,14 @@ export async function planParts(tracks: Track[], range: TimeRange) {
   const rowsByDay = new Map<number, number>();
   let rows = 0;
   for (const track of tracks) {
-    await walk(
-      track,
-      range,
-      () => false,
-      ({ firstAt, count }) => {
+    await walk(track, range, {
+      needsDetail: () => false,
+      visit({ firstAt, count }) {
         const day = Math.floor(firstAt / DAY) * DAY;
         rowsByDay.set(day, (rowsByDay.get(day) ?? 0) + count);
         rows += count;
       },
-    );
+    });
   }
 
   const rowsIn = (part: number) =>

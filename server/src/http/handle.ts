@@ -13,8 +13,8 @@ type Call<R extends Route> = RouteRequest<R> & {
   reply: FastifyReply;
 } & (R extends { open: true } ? unknown : { caller: Caller });
 
-/** A route that declares no reply may still return a page or a stream. */
-type Answer<R extends Route> = R extends { reply: unknown } ? RouteReply<R> : unknown;
+/** A route that declares no reply may still return a page or a stream. A buffer is a written reply. */
+type Answer<R extends Route> = R extends { reply: unknown } ? RouteReply<R> | Buffer : unknown;
 
 export type Handle = <R extends Route>(
   route: R,

@@ -20,6 +20,8 @@ export interface ReadOptions {
 
 const ROWS_PER_INSERT = 100;
 
+const OF_TRACK = '"sensorKey" = ? and kind = ?';
+
 const select = <Table extends HistoryTable>(
   track: Track,
   table: Table,
@@ -28,7 +30,7 @@ const select = <Table extends HistoryTable>(
 ) =>
   runSql<Row<Table>>(
     track,
-    `select position, content from "${table}" where "sensorKey" = ? and kind = ? and ${rest}`,
+    `select position, content from "${table}" where ${OF_TRACK} and ${rest}`,
     [track.sensorKey, track.code, ...parameters],
   );
 
@@ -49,8 +51,31 @@ export async function rowsAt<Table extends HistoryTable>(
   table: Table,
   positions: number[],
 ) {
-  const { condition, parameter } = isAnyOf(track, positions);
-  return positions.length > 0 ? select(track, table, `position ${condition}`, [parameter]) : [];
+  const { condition, parameters } = isAnyOf(track, positions);
+  return positions.length > 0 ? select(track, table, `position ${condition}`, parameters) : [];
+}
+
+/**
+ * Blocks of rollups end to end, oldest first. Handing a row over to JavaScript costs several times
+ * what finding it does, so the database joins them.
+ */
+export async function joinedRollups(track: Track, ids: number[] | TimeRange): Promise<Buffer> {
+  const { condition, parameters } = Array.isArray(ids)
+    ? isAnyOf(track, ids)
+    : { condition: '>= ? and position < ?', parameters: [ids.from, ids.to] };
+  const rows = `rollups where ${OF_TRACK} and position ${condition}`;
+  // SQLite keeps a subquery's order, and would copy every block to sort inside the aggregate.
+  const text =
+    track.engine === 'sqlite'
+      ? `select cast(string_agg(content, '') as blob) as joined
+         from (select content from ${rows} order by position)`
+      : `select string_agg(content, '' order by position) as joined from ${rows}`;
+  const [row] = await runSql<{ joined: Buffer | null }>(track, text, [
+    track.sensorKey,
+    track.code,
+    ...parameters,
+  ]);
+  return row?.joined ?? Buffer.alloc(0);
 }
 
 /** Inserts the rows, or replaces those at the same positions. */

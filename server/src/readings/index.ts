@@ -27,7 +27,7 @@ export const readingsFeature: Feature = {
     const { handle, database } = server;
     startEraser(server);
 
-    handle(uploadReadings, ({ caller, body }) => upload(server, caller, body.readings));
+    handle(uploadReadings, ({ caller, body }) => upload(server, caller, body));
 
     handle(listReadings, async ({ caller, query }) => {
       const sensor = await sensorInRange(database, caller, query);

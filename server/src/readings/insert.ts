@@ -1,5 +1,5 @@
 import type { Sample } from '@sensor-companion/core/model';
-import { summarize, type Summary } from '@sensor-companion/core/series';
+import { midnightFinder, summarize, type Summary } from '@sensor-companion/core/series';
 import { inChunks } from '../database/plainSql';
 import { updateRollups } from '../rollups/update';
 import { putRows, type PackedRow } from './historyRows';
@@ -29,7 +29,12 @@ function groupBySlot(samples: Sample[]) {
  * Stores samples, given oldest first, with their rollups, and gives those that were not there
  * already. The sensor must be locked, and have no reading of this kind after `newestAt`.
  */
-export async function insertSamples(track: Track, samples: Sample[], newestAt: number) {
+export async function insertSamples(
+  track: Track,
+  samples: Sample[],
+  newestAt: number,
+  timeZone: string,
+) {
   const inserted: Sample[] = [];
   const summaries: Summary[] = [];
   for (const groups of inChunks(groupBySlot(samples), SLOTS_AT_ONCE)) {
@@ -55,6 +60,6 @@ export async function insertSamples(track: Track, samples: Sample[], newestAt: n
     .filter(({ extra }) => extra)
     .map(({ at, extra }) => ({ position: at, content: JSON.stringify(extra) }));
   await putRows(track, 'readingExtras', extras);
-  await updateRollups(track, summaries);
+  await updateRollups(track, summaries, midnightFinder(timeZone));
   return inserted;
 }

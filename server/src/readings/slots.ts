@@ -11,14 +11,18 @@ export const slotOf = (at: number) => Math.floor(at / SLOT_MS) * SLOT_MS;
 /** The stored layout, little-endian: time into the slot, value in thousandths, interval or 0. */
 const READING_BYTES = 12;
 
+export const viewOf = (bytes: Buffer) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
 /** Packs the readings of one slot, given oldest first. */
 export function packSlot(position: number, samples: Sample[]): PackedRow {
   const content = Buffer.allocUnsafe(samples.length * READING_BYTES);
+  const view = viewOf(content);
   let offset = 0;
   for (const { at, value, intervalSec = 0 } of samples) {
-    offset = content.writeUInt32LE(at - position, offset);
-    offset = content.writeInt32LE(toThousandths(value), offset);
-    offset = content.writeUInt32LE(intervalSec, offset);
+    view.setInt32(offset, at - position, true);
+    view.setInt32(offset + 4, toThousandths(value), true);
+    view.setInt32(offset + 8, intervalSec, true);
+    offset += READING_BYTES;
   }
   return { position, content };
 }

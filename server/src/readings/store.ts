@@ -26,7 +26,12 @@ function usualIntervalSec({ settings }: StoredSensor, kind: ReadingKind): number
 }
 
 /** Stores a locked sensor's samples with their rollups. Gives those that were new, oldest first. */
-export async function storeSamples(tx: Transaction, sensor: StoredSensor, samples: Sample[]) {
+export async function storeSamples(
+  tx: Transaction,
+  sensor: StoredSensor,
+  samples: Sample[],
+  timeZone: string,
+) {
   let stored: Sample[] = [];
   for (const kind of kindsIn(samples)) {
     const track = trackOf(tx, sensor, kind);
@@ -36,7 +41,7 @@ export async function storeSamples(tx: Transaction, sensor: StoredSensor, sample
     const newest = newestAt(sensor, kind);
     const isEvent = readingKinds[kind].nature === 'event';
     const distinct = isEvent ? await withoutRepeats(track, ofKind, newest) : ofKind;
-    const inserted = await insertSamples(track, distinct, newest);
+    const inserted = await insertSamples(track, distinct, newest, timeZone);
     stored = stored.length > 0 ? stored.concat(inserted).sort(byTime) : inserted;
   }
   return stored;

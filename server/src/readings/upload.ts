@@ -1,4 +1,4 @@
-import type { RouteReply, uploadReadings } from '@sensor-companion/core/api';
+import type { RouteReply, RouteRequest, uploadReadings } from '@sensor-companion/core/api';
 import type { Sample } from '@sensor-companion/core/model';
 import { isoReader } from '@sensor-companion/core/time';
 import type { Server } from '../feature';
@@ -19,7 +19,7 @@ interface Group {
 export async function upload(
   { database, hooks, clock }: Server,
   caller: Caller,
-  rows: unknown[],
+  { readings: rows, timeZone = 'UTC' }: RouteRequest<typeof uploadReadings>['body'],
 ): Promise<Receipt> {
   const now = clock.now();
   const readTime = isoReader();
@@ -45,7 +45,12 @@ export async function upload(
   if (bySensor.size > 0) {
     await database.transaction(async tx => {
       for (const sensor of await lockSensors(tx, caller.accountId, [...bySensor.keys()])) {
-        const samples = await storeSamples(tx, sensor, bySensor.get(sensor.id)?.samples ?? []);
+        const samples = await storeSamples(
+          tx,
+          sensor,
+          bySensor.get(sensor.id)?.samples ?? [],
+          timeZone,
+        );
         bySensor.delete(sensor.id);
         if (samples.length > 0) {
           await hooks.readingsStored.run(tx, { sensor, samples, caller });

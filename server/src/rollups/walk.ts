@@ -1,30 +1,43 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { summaryOf, type Summary } from '@sensor-companion/core/series';
+import { summarize, type Summary } from '@sensor-companion/core/series';
 import type { TimeRange } from '@sensor-companion/core/time';
-import { rowsAt } from '../readings/historyRows';
+import { joinedRollups, rowsAt } from '../readings/historyRows';
 import { slotOf, unpackSlot } from '../readings/slots';
 import type { Track } from '../readings/track';
-import { blockOf, readTier, tiers, unpackBlock } from './blocks';
+import { blockOf, tiers } from './blocks';
+import { runReader, type JoinUntil } from './packedRuns';
 
 /** Bounds the memory of a walk, and how long it keeps other requests waiting. */
 const OPENED_AT_ONCE = 400;
 
 /**
- * Fetches what lies inside `runs`: summaries of the tier below, or single readings. Each is unpacked
- * only when asked for, so that few are in memory at a time.
+ * Fetches what lies inside `runs`: summaries of the tier below, or single readings. It must then be
+ * asked for in the order of the runs.
  */
-async function fetchInside(track: Track, level: number, runs: Summary[]) {
+async function fetchInside(track: Track, level: number, runs: Summary[], joinUntil: JoinUntil) {
   const tier = tiers[level - 1];
-  const positionOf = ({ firstAt }: Summary) => (tier ? blockOf(tier, firstAt) : slotOf(firstAt));
-  const rows = await rowsAt(track, tier ? 'rollups' : 'readingSlots', runs.map(positionOf));
-  const byPosition = new Map(rows.map(row => [row.position, row]));
-  return (run: Summary): Summary[] => {
-    const row = byPosition.get(positionOf(run));
-    if (!row) {
-      return [];
-    }
-    return tier ? unpackBlock(row) : unpackSlot(track, row).map(summaryOf);
-  };
+  if (!tier) {
+    const rows = await rowsAt(
+      track,
+      'readingSlots',
+      runs.map(({ firstAt }) => slotOf(firstAt)),
+    );
+    const byStart = new Map(rows.map(row => [row.position, row]));
+    return ({ firstAt }: Summary) => {
+      const row = byStart.get(slotOf(firstAt));
+      return row ? summarize(unpackSlot(track, row), joinUntil) : [];
+    };
+  }
+  const ids = [...new Set(runs.map(({ firstAt }) => blockOf(tier, firstAt)))];
+  const runsIn = runReader(await joinedRollups(track, ids), joinUntil);
+  return ({ firstAt, lastAt }: Summary) => runsIn(firstAt, lastAt + 1);
+}
+
+interface Visitor {
+  needsDetail(run: Summary): boolean;
+  /** Where given, runs with no gap between them are joined up to here. None may then need detail. */
+  joinUntil?: JoinUntil;
+  visit(run: Summary): void;
 }
 
 /** Runs of one tier that wait their turn, behind the first that has to be opened. */
@@ -40,9 +53,10 @@ interface Backlog {
 export async function walk(
   track: Track,
   { from, to }: TimeRange,
-  needsDetail: (run: Summary) => boolean,
-  visit: (run: Summary) => void,
+  { needsDetail, joinUntil = at => at, visit }: Visitor,
 ) {
+  const joinInRange = (at: number) => (at < from ? from : Math.min(joinUntil(at), to));
+
   function take({ waiting, closed }: Backlog, runs: Summary[]) {
     for (const run of runs) {
       if (run.lastAt < from || run.firstAt >= to) {
@@ -77,7 +91,12 @@ export async function walk(
         if (opened > 0) {
           await letOthersRun();
         }
-        insideOf = await fetchInside(track, level, closed.slice(opened, opened + OPENED_AT_ONCE));
+        insideOf = await fetchInside(
+          track,
+          level,
+          closed.slice(opened, opened + OPENED_AT_ONCE),
+          joinInRange,
+        );
       }
       opened += 1;
       take(finer, insideOf(run));
@@ -92,6 +111,11 @@ export async function walk(
   }
 
   const days: Backlog = { waiting: [], closed: [] };
-  take(days, await readTier(track, tiers[2], { from, to }));
-  await drain(tiers[2].level, days);
+  const [, , top] = tiers;
+  const blocks = await joinedRollups(track, {
+    from: blockOf(top, from),
+    to: blockOf(top, to - 1) + 1,
+  });
+  take(days, runReader(blocks, joinInRange)(from, to));
+  await drain(top.level, days);
 }

@@ -1,21 +1,24 @@
 import { getExcursions, getSeries } from '@sensor-companion/core/api';
 import { sideBroken } from '@sensor-companion/core/sensorTypes';
-import { createExcursionCounter, toWireSeries } from '@sensor-companion/core/series';
+import { createExcursionCounter } from '@sensor-companion/core/series';
 import { toIso } from '@sensor-companion/core/time';
 import type { Feature } from '../feature';
 import { invalid } from '../http/errors';
 import { sensorInRange } from '../readings/request';
 import { trackOf } from '../readings/track';
 import { walk } from '../rollups/walk';
+import { seriesAsJson } from './json';
 import { readSeries } from './read';
 
 export const seriesFeature: Feature = {
   register({ handle, database }) {
-    handle(getSeries, async ({ caller, query }) => {
+    handle(getSeries, async ({ caller, query, reply }) => {
       const sensor = await sensorInRange(database, caller, query);
       const { kind, from, to, points, timeZone, minStepMs } = query;
       const request = { kind, from, to, points, timeZone, minStepMs };
-      return toWireSeries(await readSeries(trackOf(database, sensor, kind), request));
+      const series = await readSeries(trackOf(database, sensor, kind), request);
+      void reply.type('application/json; charset=utf-8');
+      return seriesAsJson(series);
     });
 
     handle(getExcursions, async ({ caller, query }) => {
@@ -29,7 +32,10 @@ export const seriesFeature: Feature = {
         raw => sideBroken(raw, sensor.settings.calibrationOffset, rule),
         query.limit,
       );
-      await walk(trackOf(database, sensor, 'temperature'), query, counter.isMixed, counter.add);
+      await walk(trackOf(database, sensor, 'temperature'), query, {
+        needsDetail: counter.isMixed,
+        visit: counter.add,
+      });
       const { excursions, ...totals } = counter.finish(query.to);
       return {
         ...totals,

@@ -8,7 +8,6 @@ import {
   type Point,
   type Series,
   type SeriesRequest,
-  type Summary,
 } from '@sensor-companion/core/series';
 import { readNeighbours, readValues } from '../readings/rows';
 import type { Track } from '../readings/track';
@@ -18,12 +17,16 @@ export async function readSeries(track: Track, request: SeriesRequest): Promise<
   const { before, after } = await readNeighbours(track, request);
   const grid = gridFor(request, request.points, request.timeZone, request.minStepMs);
   const bucketAt = bucketFinder(grid);
+  const bucketEnd = (at: number) => bucketAt(at).to;
   const byValue = isCountedByValue(request.kind);
-  const needsDetail = (run: Summary) =>
-    run.gaps > 0 || run.lastAt >= bucketAt(run.firstAt).to || (byValue && run.min !== run.max);
 
   const builder = createSeriesBuilder(request, grid, { before, after });
-  await walk(track, request, needsDetail, builder.add);
+  await walk(track, request, {
+    needsDetail: run =>
+      run.gaps > 0 || run.lastAt >= bucketEnd(run.firstAt) || (byValue && run.min !== run.max),
+    joinUntil: byValue ? undefined : bucketEnd,
+    visit: builder.add,
+  });
   const series = builder.finish();
   if (!showsSingleReadings(request, series.statistics?.count ?? 0)) {
     return series;

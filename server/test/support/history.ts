@@ -31,11 +31,11 @@ export function historyOf(client, sensor) {
     ...sensor,
     queryFor,
     toRow,
-    async upload(samples) {
+    async upload(samples, timeZone = undefined) {
       const total = { stored: 0, duplicates: 0, rejected: [] };
       for (let start = 0; start < samples.length; start += limits.batchReadings) {
         const readings = samples.slice(start, start + limits.batchReadings).map(toRow);
-        const receipt = await client.call(uploadReadings, { body: { readings } });
+        const receipt = await client.call(uploadReadings, { body: { readings, timeZone } });
         total.stored += receipt.stored;
         total.duplicates += receipt.duplicates;
         total.rejected.push(...receipt.rejected);

@@ -3,6 +3,7 @@ import { limits, readingKinds, type SensorSample } from '@sensor-companion/core/
 import { MINUTE, SECOND, toIso, type Clock, type Stop } from '@sensor-companion/core/time';
 import { createObservable, type Emitter } from '../../Helpers/emitter';
 import { ApiError, type Api } from '../Api';
+import type { Device } from '../Device/Device';
 import { CHUNK_READINGS } from './chunkFormat';
 import type { Queue } from './queue';
 
@@ -19,14 +20,11 @@ interface Dependencies {
   clock: Clock;
   queue: Queue;
   readings: Pick<Emitter<SensorSample>, 'subscribe'>;
+  locale: Device['locale'];
 }
 
-const toWire = <Sample extends SensorSample>(samples: Sample[]) => ({
-  body: { readings: samples.map(sample => ({ ...sample, at: toIso(sample.at) })) },
-});
-
 /** Queues every reading, and empties the queue into the server whenever it can be reached. */
-export function startUploader({ api, clock, queue, readings }: Dependencies) {
+export function startUploader({ api, clock, queue, readings, locale }: Dependencies) {
   /** From 0 to 1 while a backlog is being sent. */
   const progress = createObservable<number | null>(null);
   let batchSize: number = limits.batchReadings;
@@ -39,6 +37,13 @@ export function startUploader({ api, clock, queue, readings }: Dependencies) {
   let stopped = false;
 
   const isLive = (sample: SensorSample) => clock.now() - sample.at <= LIVE_MS;
+
+  const toWire = (samples: SensorSample[]) => ({
+    body: {
+      readings: samples.map(sample => ({ ...sample, at: toIso(sample.at) })),
+      timeZone: locale.get().timeZone,
+    },
+  });
 
   function endPause() {
     pause?.stop();
