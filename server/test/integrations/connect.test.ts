@@ -4,7 +4,8 @@ import { HOUR, MINUTE } from '@sensor-companion/core/time';
 import { createSealer } from '../../src/integrations/sealing';
 import { serverForTest } from '../support';
 import { connectPhone } from '../support/socket';
-import { connect, connectedHousehold, linkOn, PATIENT } from './household';
+import { connect, linkOn } from '../support/providerSignIn';
+import { connectedHousehold, PATIENT } from './household';
 
 const thermostat = { params: { kind: 'thermostat' } };
 const lists = { thermostat: api.listThermostats, automation: api.listTriggers };

@@ -1,22 +1,11 @@
 import { expect, onTestFinished } from 'vitest';
-import { connectIntegration, listIntegrations } from '@sensor-companion/core/api';
+import { listIntegrations } from '@sensor-companion/core/api';
 import { startStub } from '../../src/integrations/stub';
 import { serverForTest } from '../support';
 import { addSensorWithHistory } from '../support/history';
+import { connect } from '../support/providerSignIn';
 
 export const PATIENT = { timeout: 30_000 };
-
-/** Where the one button of a page leads. */
-export async function linkOn(url) {
-  const [, href] = /href="(.+?)"/.exec(await (await fetch(url)).text());
-  return new URL(href.replaceAll('&amp;', '&'), url).href;
-}
-
-/** Goes through the browser's pages: the provider's sign-in, our question, and the last one. */
-export async function connect(client, kind) {
-  const { url } = await client.call(connectIntegration, { params: { kind } });
-  return fetch(await linkOn(await linkOn(url)));
-}
 
 export async function stubForTest(unit = undefined) {
   const stub = await startStub(unit);

@@ -4,7 +4,8 @@ import { expect, test } from 'vitest';
 import * as api from '@sensor-companion/core/api';
 import { folderForTest, processForTest } from '../support';
 import { addSensorWithHistory } from '../support/history';
-import { linkOn, stubForTest } from './household';
+import { linkOn } from '../support/providerSignIn';
+import { stubForTest } from './household';
 
 test(
   'no token or code is in a log, a reply or the stored files',

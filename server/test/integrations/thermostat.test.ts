@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import * as api from '@sensor-companion/core/api';
 import { HOUR, MINUTE, SECOND } from '@sensor-companion/core/time';
-import { connect, connectedHousehold, PATIENT } from './household';
+import { connect } from '../support/providerSignIn';
+import { connectedHousehold, PATIENT } from './household';
 
 const LIVING_ROOM = 'climate.living_room';
 
