@@ -10,6 +10,7 @@ import { DAY, SECOND } from '@sensor-companion/core/time';
 import { createManualClock } from '../../../core/test/support/manualClock';
 import { serverForTest } from '../../../server/test/support';
 import { historyOf } from '../../../server/test/support/history';
+import { typesFor } from '../../App/Services/Pairing/choices';
 import { createPairingFlow } from '../../App/Services/Pairing/flow';
 import { asSensor, createWorld } from '../../App/Services/Simulator';
 import { createMemoryDevice } from './memoryDevice';
@@ -90,8 +91,12 @@ export async function createSensorHome({ seed = 1, now = undefined } = {}) {
         const flow = phone.startFlow();
         const row = await phone.rowOf(flow, simulated);
         flow.pick(row.key);
+        if (row.locked) {
+          flow.unlock({ key: simulated.state.get().key });
+        }
         await until(() => flow.state.get().step === 'naming');
-        await flow.save({ type: row.type, name: simulated.id, ...choice });
+        const [type] = typesFor(flow.state.get().device);
+        await flow.save({ type, name: simulated.id, ...choice });
         await pass(SECOND);
         return phone.household.sensors.find(flow.state.get().sensorId);
       },

@@ -26,7 +26,8 @@ const standings: Record<Contact, Standing | null> = {
   retrying: 'waits',
   elsewhere: 'waits',
   outOfRange: 'lost',
-  rejected: null,
+  // The phone listens and gets no readings, which the silence alert must be able to tell of.
+  rejected: 'lost',
   cannotMonitor: null,
 };
 
@@ -156,7 +157,7 @@ export function createTracker(
   function contact(): Contact {
     const phase = presence.phase();
     if (rejected || !isMonitored()) {
-      return rejected ? 'rejected' : 'cannotMonitor';
+      return isMonitored() ? 'rejected' : 'cannotMonitor';
     }
     if (tether.isHeld() || phase === 'present') {
       return tether.isHeld() ? 'connected' : 'heard';
@@ -260,7 +261,7 @@ export function createTracker(
           id: sensorId,
           standing: claim.isOpen() ? 'claims' : standing,
           // The advertisements of a sensor that will not connect bring no readings.
-          heardAt: broadcasts || tether.isHeld() ? heardAt() : null,
+          heardAt: (broadcasts && !rejected) || tether.isHeld() ? heardAt() : null,
           eventOnly: traits.cadence === 'events',
         }
       );

@@ -3,9 +3,9 @@ import { MINUTE, SECOND } from '@sensor-companion/core/time';
 import { expect, test } from 'vitest';
 import { withSensor } from '../../support/sensorHome';
 
-async function watchedForSilence() {
+async function watchedForSilence(model = 'xiaomi') {
   const choice = { rules: [{ event: 'silence', enabled: true }] };
-  const scene = await withSensor({ model: 'xiaomi' }, { choice });
+  const scene = await withSensor({ model }, { choice });
   const { home, phone } = scene;
   const pass = ms => home.pass(ms, 20 * SECOND);
   await pass(MINUTE);
@@ -54,4 +54,17 @@ test('a sensor that is heard throughout an outage of the server was never silent
   home.server.switches.fail = 0;
   await pass(2 * MINUTE);
   expect([told(), await records()]).toEqual([[], []]);
+});
+
+test.each([
+  ['was reset', 'familyTemperature', sensor => sensor.reset()],
+  ['has a new key', 'encrypted', sensor => sensor.update({ key: 'ab'.repeat(16) })],
+  ['no longer encrypts', 'encrypted', sensor => sensor.update({ key: null })],
+])('a sensor that %s gives no readings, so it is silent', async (_, model, spoil) => {
+  const { simulated, contact, pass, told, records } = await watchedForSilence(model);
+  spoil(simulated);
+  await pass(17 * MINUTE);
+  expect(await records()).toHaveLength(1);
+  await expect.poll(told).toEqual([notHeard]);
+  expect(contact()).toBe('rejected');
 });

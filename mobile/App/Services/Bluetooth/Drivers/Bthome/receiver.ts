@@ -83,8 +83,8 @@ export function createBthomeReceiver(known: () => readonly KnownSensor[]): Recei
   function objectBytes(packet: BthomePacket): Uint8Array | null {
     if (!packet.encryption) {
       // Anyone can send a plain packet in the name of a sensor that has a key.
-      const hasKey = secret || householdSecrets().some(held => held.mac === address());
-      return hasKey ? null : packet.body;
+      locked = secret !== null || householdSecrets().some(held => held.mac === address());
+      return locked ? null : packet.body;
     }
     let plaintext = secret && decryptBthome(packet, secret);
     for (const candidate of plaintext ? [] : householdSecrets()) {
