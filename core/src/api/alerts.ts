@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { Id, IsoTime, JsonObject, Notification, Sensor, SettingsChange } from '../model';
+import {
+  Id,
+  IsoTime,
+  JsonObject,
+  Notification,
+  onlyKnownSettings,
+  Sensor,
+  SettingsChange,
+} from '../model';
 import { route } from './route';
 
 const OfSensor = v.object({ sensorId: Id });
@@ -9,7 +17,7 @@ export const changeSettings = route({
   path: '/settings/:sensorId',
   summary: "Change some of a sensor's settings. The last write of each field wins",
   params: OfSensor,
-  body: v.object({
+  body: onlyKnownSettings({
     ...SettingsChange.entries,
     // A write sent again under the same id changes nothing, so it cannot undo a later one.
     writeId: v.optional(Id),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { Id, IsoTime, limits, Reading, ReadingKind, TimeZone, Unit } from '../model';
+import { Id, IsoTime, limits, Reading, ReadingKind, TimeZone } from '../model';
 import { DAY } from '../time';
-import { queryNumber, sensorRange, wholeNumber } from './query';
+import { QueryKind, queryNumber, QueryUnit, sensorRange, wholeNumber } from './query';
 import { route } from './route';
 
 export const listReadings = route({
@@ -10,7 +10,7 @@ export const listReadings = route({
   summary: "List a sensor's raw readings, a page at a time",
   query: v.object({
     ...sensorRange,
-    kind: v.optional(ReadingKind),
+    kind: v.optional(QueryKind),
     order: v.optional(v.picklist(['oldest', 'newest']), 'oldest'),
     limit: v.optional(wholeNumber('limit', 1, limits.pageRows), limits.pageRows),
     cursor: v.optional(v.string()),
@@ -22,7 +22,7 @@ export const getFirstReading = route({
   method: 'GET',
   path: '/readings/first',
   summary: "Give the time of a sensor's oldest reading",
-  query: v.object({ sensorId: Id, kind: v.optional(ReadingKind) }),
+  query: v.object({ sensorId: Id, kind: v.optional(QueryKind) }),
   reply: v.object({ at: v.nullable(IsoTime) }),
 });
 
@@ -46,7 +46,7 @@ export const getSeries = route({
   summary: 'Reduce a range of readings to buckets for a chart, with its gaps and exact statistics',
   query: v.object({
     ...sensorRange,
-    kind: ReadingKind,
+    kind: QueryKind,
     points: v.optional(wholeNumber('points', 2, limits.seriesPoints), 400),
     timeZone: v.optional(TimeZone, 'UTC'),
     minStepMs: v.optional(wholeNumber('minStepMs', 1, 365 * DAY)),
@@ -87,7 +87,7 @@ export const getExcursions = route({
     low: Limit,
     high: Limit,
     /** The unit in which values are rounded and compared, as in the alert rule. */
-    thresholdUnit: v.optional(Unit, 'celsius'),
+    thresholdUnit: v.optional(QueryUnit, 'celsius'),
     limit: v.optional(wholeNumber('limit', 0, limits.seriesPoints), 100),
   }),
   reply: v.object({
@@ -103,7 +103,7 @@ export const getExcursions = route({
 const exportQuery = {
   ...sensorRange,
   timeZone: v.optional(TimeZone, 'UTC'),
-  unit: v.optional(Unit),
+  unit: v.optional(QueryUnit),
 };
 
 export const planExport = route({

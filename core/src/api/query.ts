@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Id } from '../model';
+import { Id, ReadingKind, Unit } from '../model';
 import { parseIsoTime } from '../time';
 
 export const TIME_FORMAT =
@@ -30,6 +30,26 @@ export function wholeNumber(name: string, min: number, max: number) {
     v.maxValue(max, message),
   );
 }
+
+/** One of a list in any letter case. `spell` gives other spellings of each. */
+function queryChoice<Choice extends string>(
+  choices: readonly Choice[],
+  spell: (choice: Choice) => string[] = () => [],
+) {
+  const byName = new Map(
+    choices.flatMap(choice => [choice, ...spell(choice)].map(name => [name.toLowerCase(), choice])),
+  );
+  const exact = v.picklist(choices);
+  const respelt = v.pipe(
+    v.string(),
+    v.transform(text => byName.get(text.trim().toLowerCase())),
+    exact,
+  );
+  return v.union([exact, respelt], `Give one of ${choices.join(', ')}.`);
+}
+
+export const QueryKind = queryChoice(ReadingKind.options);
+export const QueryUnit = queryChoice(Unit.options, ([letter]) => [`${letter}`, `°${letter}`]);
 
 /** The query of a route that reads one sensor's history from `from` up to, but without, `to`. */
 export const sensorRange = { sensorId: Id, from: Instant, to: Instant };

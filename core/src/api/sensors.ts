@@ -17,8 +17,8 @@ export const addSensor = route({
   summary: 'Add a sensor, or reattach one that the household already has',
   body: v.object({
     ...SettingsChange.entries,
-    hardwareId: Id,
-    type: Id,
+    hardwareId: v.pipe(v.string(), v.trim(), Id),
+    type: v.pipe(v.string(), v.trim(), v.toLowerCase(), Id),
     name: SensorName,
     protocol: v.nullish(Id),
     model: v.nullish(Label),

@@ -15,7 +15,19 @@ export const IsoTime = v.pipe(
   v.isoTimestamp('Give the time in ISO 8601 with its offset, such as 2027-01-06T08:00:00Z.'),
 );
 
-export const TimeOfDay = v.pipe(v.string(), v.isoTime('Give the time as HH:MM, such as 08:00.'));
+/** `HH:MM`, also read from `8:00`, `08.00` and `08:00:00`. */
+export const TimeOfDay = v.pipe(
+  v.string(),
+  v.transform(text =>
+    text
+      .trim()
+      .replace(
+        /^(\d\d?)[:.](\d\d)(:00)?$/,
+        (_, hour, minute) => `${hour.padStart(2, '0')}:${minute}`,
+      ),
+  ),
+  v.isoTime('Give the time as HH:MM, such as 08:00.'),
+);
 
 function isKnownTimeZone(timeZone: string): boolean {
   try {

@@ -4,7 +4,11 @@ import { Id, JsonObject, TimeOfDay } from './fields';
 import { limits } from './limits';
 
 const between = (min: number, max: number, message: string) =>
-  v.pipe(v.number(message), v.minValue(min, message), v.maxValue(max, message));
+  v.pipe(
+    v.number(({ input }) => (typeof input === 'string' ? 'Give a number, not text.' : message)),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
 
 export const Unit = v.picklist(temperatureUnits);
 
@@ -54,11 +58,17 @@ export const SensorSettings = v.object({
 });
 export type SensorSettings = v.InferOutput<typeof SensorSettings>;
 
+/** A misspelt field must not pass for a saved one. */
+export const onlyKnownSettings = <Entries extends v.ObjectEntries>(entries: Entries) =>
+  v.strictObject(entries, ({ expected }) =>
+    expected === 'never' ? 'There is no such setting.' : 'A required value is missing.',
+  );
+
 /** Changed fields only. Rules merge by event, and config by key. */
 export const SettingsChange = v.partial(
   v.object({
     ...SensorSettings.entries,
-    rules: v.array(v.object({ ...v.partial(AlertRule).entries, event: Id })),
+    rules: v.array(onlyKnownSettings({ ...v.partial(AlertRule).entries, event: Id })),
   }),
 );
 export type SettingsChange = v.InferOutput<typeof SettingsChange>;

@@ -38,7 +38,9 @@ export function attachSensor(
       .select(['id', 'hardwareId'])
       .where('accountId', '=', accountId)
       .execute();
-    const knownId = owned.find(sensor => sensor.hardwareId === hardwareId)?.id;
+    const knownId = owned.find(
+      sensor => sensor.hardwareId.toLowerCase() === hardwareId.toLowerCase(),
+    )?.id;
     if (knownId) {
       const known = await lockSensor(tx, accountId, knownId);
       await saveSensor(tx, Object.assign(known, hardware(known)));
