@@ -1,9 +1,13 @@
+import { getFirstReading } from '@sensor-companion/core/api';
 import type { Sensor } from '@sensor-companion/core/model';
 import type { TimeRange } from '@sensor-companion/core/time';
 import { useEffect, useRef, useState } from 'react';
+import { customPeriod } from '../Helpers/Charts/periods';
 import { useFormat } from '../Localization/FormatContext';
 import { exportHistory, type ExportProgress } from '../Services/History/exportHistory';
 import { useHousehold, useRuntime } from './RuntimeProvider';
+
+const ALL_TIME = { from: 0, to: Infinity };
 
 type ExportState =
   | { step: 'running'; progress?: ExportProgress }
@@ -12,21 +16,27 @@ type ExportState =
 
 /** Uploads what is queued first, and asks before it exports without any of it. */
 export function useExport(sensor: Sensor, onDone: (done: { rows: number; parts: number }) => void) {
-  const { api, device } = useRuntime();
+  const { api, clock, device } = useRuntime();
   const { queue, uploader } = useHousehold();
   const format = useFormat();
   const [state, setState] = useState<ExportState>();
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), []);
 
-  async function start(range: TimeRange, withoutUnsent = false) {
+  /** Asked for after the upload, which may bring a sensor's log from before all else. */
+  async function allTime(signal: AbortSignal) {
+    const { at } = await api.call(getFirstReading, { query: { sensorId: sensor.id } }, { signal });
+    return customPeriod(at ? Date.parse(at) : clock.now(), clock.now());
+  }
+
+  async function start(range?: TimeRange, withoutUnsent = false) {
     running.current?.abort();
     const { signal } = (running.current = new AbortController());
     const show = (next?: ExportState) => signal.aborted || setState(next);
     show({ step: 'running' });
     try {
       const mayBeUnsent = !withoutUnsent && (await uploader.flush()) > 0;
-      const count = mayBeUnsent ? (await queue.read(sensor.id, range)).length : 0;
+      const count = mayBeUnsent ? (await queue.read(sensor.id, range ?? ALL_TIME)).length : 0;
       // Offline there is nothing to ask: the export fails, and says why.
       if (count > 0 && api.reachable.get()) {
         show({ step: 'unsent', count, proceed: () => void start(range, true) });
@@ -35,7 +45,12 @@ export function useExport(sensor: Sensor, onDone: (done: { rows: number; parts: 
       const { timeZone } = format.reader;
       const done = await exportHistory(
         { api, files: device.files },
-        { sensorId: sensor.id, range, timeZone, unit: format.unitOf(sensor) },
+        {
+          sensorId: sensor.id,
+          range: range ?? (await allTime(signal)),
+          timeZone,
+          unit: format.unitOf(sensor),
+        },
         { signal, onProgress: progress => show({ step: 'running', progress }) },
       );
       show(undefined);
@@ -50,7 +65,7 @@ export function useExport(sensor: Sensor, onDone: (done: { rows: number; parts: 
 
   return {
     state,
-    start: (range: TimeRange) => void start(range),
+    start: (range?: TimeRange) => void start(range),
     cancel() {
       running.current?.abort();
       setState(undefined);

@@ -1,22 +1,18 @@
 import type { Sensor } from '@sensor-companion/core/model';
-import type { TimeRange } from '@sensor-companion/core/time';
 import type { ComponentProps } from 'react';
 import { AppText } from '../../Components/AppText';
 import { Dialog } from '../../Components/Dialog';
 import { useDropMessage } from '../../Components/DropMessage';
 import { ProgressBar } from '../../Components/ProgressBar';
-import { customPeriod } from '../../Helpers/Charts/periods';
 import { useExport } from '../../Stores/Export';
-import { useFirstReadingAt } from '../../Stores/Series';
 import { useWording } from '../SensorPanels/useWording';
 
 type Content = Omit<ComponentProps<typeof Dialog>, 'visible' | 'onDismiss'>;
 
 /** Render `dialog`. `start` exports a range or, without one, all time. */
 export function useExportFlow(sensor: Sensor) {
-  const { t, format, now } = useWording();
+  const { t, format } = useWording();
   const drop = useDropMessage();
-  const firstAt = useFirstReadingAt(sensor.id);
   const counted = (count: number) => ({ count, amount: format.number(count) });
   const { state, start, cancel } = useExport(sensor, ({ rows, parts }) => {
     const values = { rows: t('history.export.rows', counted(rows)), parts };
@@ -60,7 +56,7 @@ export function useExportFlow(sensor: Sensor) {
   }
 
   return {
-    start: (range?: TimeRange) => start(range ?? customPeriod(firstAt ?? 0, now)),
+    start,
     dialog: state && <Dialog visible onDismiss={cancel} {...content()} />,
   };
 }
