@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -12,7 +13,7 @@ export interface TopBarProps {
   menu?: MenuEntry[];
 }
 
-export function TopBar({ title, onBack, menu }: TopBarProps) {
+export const TopBar = memo(function TopBarOf({ title, onBack, menu }: TopBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -42,7 +43,7 @@ export function TopBar({ title, onBack, menu }: TopBarProps) {
       </View>
     </SafeAreaView>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   ground: { backgroundColor: palette.topBar },

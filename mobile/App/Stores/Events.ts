@@ -23,9 +23,14 @@ type FetchPage<Item> = (
   signal: AbortSignal,
 ) => Promise<{ items: Item[]; next: string | undefined }>;
 
-function usePages<Item>(queryKey: unknown[], fetchPage: FetchPage<Item>): Pages<Item> {
+function usePages<Item>(
+  queryKey: unknown[],
+  fetchPage: FetchPage<Item>,
+  enabled = true,
+): Pages<Item> {
   const query = useInfiniteQuery({
     queryKey,
+    enabled,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.next,
@@ -79,11 +84,15 @@ export function useExcursions(sensorId: string, range: TimeRange, limits: Limits
 }
 
 /** Every alert that was raised, also those that quiet hours kept from being shown. */
-export function useNotificationPages(sensorId: string, range: TimeRange) {
+export function useNotificationPages(sensorId: string, range: TimeRange, isShown: boolean) {
   const { api } = useRuntime();
   const asked = rangeQuery(sensorId, range);
-  return usePages([...historyKey(sensorId), 'notifications', asked], async (cursor, signal) => {
-    const page = await api.call(listNotifications, { query: { ...asked, cursor } }, { signal });
-    return { items: page.notifications, next: page.nextCursor ?? undefined };
-  });
+  return usePages(
+    [...historyKey(sensorId), 'notifications', asked],
+    async (cursor, signal) => {
+      const page = await api.call(listNotifications, { query: { ...asked, cursor } }, { signal });
+      return { items: page.notifications, next: page.nextCursor ?? undefined };
+    },
+    isShown,
+  );
 }

@@ -1,5 +1,5 @@
 import { getExcursions, getFirstReading } from '@sensor-companion/core/api';
-import type { ReadingKind } from '@sensor-companion/core/model';
+import type { ReadingKind, Sensor } from '@sensor-companion/core/model';
 import type { Limits } from '@sensor-companion/core/sensorTypes';
 import type { Series, SeriesRequest } from '@sensor-companion/core/series';
 import type { TimeRange } from '@sensor-companion/core/time';
@@ -108,13 +108,15 @@ export function useTimeOutside(sensorId: string, range: TimeRange, limits: Limit
   return data && { seconds: data.seconds, exact: !isPlaceholderData };
 }
 
-/** Where "all time" starts. Undefined until known, and for a sensor without readings. */
-export function useFirstReadingAt(sensorId: string): number | undefined {
+/** Where "all time" starts: a sensor may bring a log from before it was added. */
+export function useHistoryStart({ id: sensorId, createdAt }: Sensor): number {
   const { api } = useRuntime();
+  const addedAt = Date.parse(createdAt);
   const { data } = useQuery({
     ...keptOffline,
     queryKey: [...historyKey(sensorId), 'first'],
     queryFn: ({ signal }) => api.call(getFirstReading, { query: { sensorId } }, { signal }),
+    select: ({ at }) => (at && Date.parse(at) < addedAt ? Date.parse(at) : undefined),
   });
-  return data?.at ? Date.parse(data.at) : undefined;
+  return data ?? addedAt;
 }

@@ -21,6 +21,7 @@ const PHONE_WIDTH = 480;
 const AROUND_PLOT = 245;
 const LEAST_HEIGHT = 150;
 const NOTICE_HEIGHT = 88;
+const NO_AXIS: AxisLabel[] = [];
 
 interface Props extends ChartProps {
   /** Of the plot, on a phone. */
@@ -43,9 +44,15 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
   const words = timeWords(useFormat(), view.now);
   const labelHeight = lineHeightOf(useLabelSize()) + space.xs;
   const [width, setWidth] = useState(0);
-  const [heading, setHeading] = useState({ width: 0, height: HEADER_HEIGHT });
+  const [headerHeight, setHeaderHeight] = useState(HEADER_HEIGHT);
+  const [resetWidth, setResetWidth] = useState(0);
   const span = words.span(view.range);
   const isEmpty = emptyText !== undefined;
+  // A plot that is mounted before there is anything to draw would only be rendered twice.
+  const [hasPlot, setHasPlot] = useState(false);
+  if (!hasPlot && !(isEmpty && load.state === 'loading')) {
+    setHasPlot(true);
+  }
   const textScale = useTextScale();
   // A button beside a large heading would break its words.
   const isTextLarge = useIsTextLarge();
@@ -56,7 +63,9 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
   );
   const height = Math.round(Math.max(grown, isEmpty ? NOTICE_HEIGHT * textScale : 0));
   const action = view.zoomed ? (
-    <ChartAction label={t('charts.resetZoom')} onPress={view.reset} />
+    <View onLayout={event => setResetWidth(event.nativeEvent.layout.width)}>
+      <ChartAction label={t('charts.resetZoom')} onPress={view.reset} />
+    </View>
   ) : (
     chart.action
   );
@@ -64,8 +73,11 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
 
   return (
     <View testID="chart" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <View style={styles.header}>
-        <View style={styles.heading} onLayout={event => setHeading(event.nativeEvent.layout)}>
+      <View
+        style={styles.header}
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+      >
+        <View style={styles.heading}>
           <AppText variant="smallStrong">{title}</AppText>
           <AppText variant="caption" tone="muted">
             {view.zoomed ? span : caption}
@@ -77,11 +89,12 @@ export function ChartFrame({ view, load, title, caption, emptyText, legend, ...c
         {!isTextLarge && action}
       </View>
       <View style={{ height: height + labelHeight }}>
-        {width > 0 && (
+        {width > 0 && hasPlot && (
           <PlotArea
             {...{ view, width, height }}
-            readoutRoom={{ height: heading.height, width: view.zoomed ? heading.width : width }}
-            axis={isEmpty ? [] : chart.axis}
+            readoutWidth={view.zoomed && !isTextLarge ? width - resetWidth - space.s : width}
+            readoutHeight={headerHeight}
+            axis={isEmpty ? NO_AXIS : chart.axis}
             draw={chart.draw}
             summary={`${title}, ${span}. ${finding}`}
           />

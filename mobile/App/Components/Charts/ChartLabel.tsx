@@ -16,13 +16,15 @@ interface Props {
   style: TextStyle;
 }
 
+export const labelStyle = (fontSize: number, color: string) => [
+  styles.label,
+  { fontSize, lineHeight: lineHeightOf(fontSize), color },
+];
+
 /** Text in and around the plot. Its size is given, because its place was computed from it. */
 export function ChartLabel({ text, fontSize, color, style }: Props) {
   return (
-    <Text
-      allowFontScaling={false}
-      style={[styles.label, { fontSize, lineHeight: lineHeightOf(fontSize), color }, style]}
-    >
+    <Text allowFontScaling={false} style={[labelStyle(fontSize, color), style]}>
       {text}
     </Text>
   );

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { Plot } from '../../Helpers/Charts/plot';
@@ -15,7 +15,7 @@ interface GridProps {
 }
 
 /** Behind the marks: the value axis, which stands to the left of the plot, and its grid. */
-export function ValueGrid({ plot, axis, gutter }: GridProps) {
+export const ValueGrid = memo(function ValueGridOf({ plot, axis, gutter }: GridProps) {
   const palette = usePalette();
   const { fontSize } = plot;
   return axis.map(({ share, text, gridLine }) => (
@@ -38,10 +38,10 @@ export function ValueGrid({ plot, axis, gutter }: GridProps) {
       />
     </Fragment>
   ));
-}
+});
 
 /** In front of the marks, so that a limit can be read wherever the line runs. */
-export function Guides({ plot, guides }: { plot: Plot; guides: Guide[] }) {
+export const Guides = memo(function GuidesOf({ plot, guides }: { plot: Plot; guides: Guide[] }) {
   const palette = usePalette();
   const lineHeight = lineHeightOf(plot.fontSize);
   return (
@@ -73,7 +73,7 @@ export function Guides({ plot, guides }: { plot: Plot; guides: Guide[] }) {
       })}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { position: 'absolute', left: 0, right: 0, borderTopWidth: 1 },

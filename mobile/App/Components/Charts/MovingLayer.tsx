@@ -9,7 +9,7 @@ import { timeTicks, type TickStyle } from '../../Helpers/Charts/timeTicks';
 import { stretch } from '../../Helpers/Charts/zoom';
 import { useFormat } from '../../Localization/FormatContext';
 import { usePalette } from '../../Theme';
-import { ChartLabel, lineHeightOf } from './ChartLabel';
+import { labelStyle, lineHeightOf } from './ChartLabel';
 import type { Drawing } from './types';
 
 interface Props {
@@ -17,6 +17,13 @@ interface Props {
   drawing: Drawing;
   wanted: SharedValue<TimeRange | null>;
 }
+
+/** A fallback font may be wider than estimated, and must not wrap. */
+const roomy = ({ left, top, width }: Record<'left' | 'top' | 'width', number>) => ({
+  top,
+  left: left - 20,
+  width: width + 40,
+});
 
 /**
  * All that moves with time. A phone redraws a changed SVG in software, so a pinch only stretches
@@ -58,16 +65,14 @@ export const MovingLayer = memo(function MovingLayerOf({ plot, drawing, wanted }
         {drawing.marks}
       </Svg>
       {[...ticks, ...notes].map(({ text, color, place }, index) => (
-        <Animated.View key={index} style={[styles.word, place, unstretched]}>
-          <ChartLabel text={text} fontSize={fontSize} color={color} style={styles.roomy} />
-        </Animated.View>
+        <Animated.Text
+          key={index}
+          allowFontScaling={false}
+          style={[labelStyle(fontSize, color), roomy(place), unstretched]}
+        >
+          {text}
+        </Animated.Text>
       ))}
     </Animated.View>
   );
-});
-
-const styles = StyleSheet.create({
-  word: { position: 'absolute' },
-  // A fallback font may be wider than estimated, and must not wrap.
-  roomy: { left: -20, right: -20 },
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createPlot, type Plot } from '../../Helpers/Charts/plot';
 import { textWidth } from '../../Helpers/Charts/textWidth';
@@ -16,13 +16,16 @@ interface Props {
   width: number;
   height: number;
   /** The part of the heading that the readout covers. */
-  readoutRoom: { width: number; height: number };
+  readoutWidth: number;
+  readoutHeight: number;
   axis: AxisLabel[];
   summary: string;
   draw(plot: Plot): Drawing;
 }
 
-export function PlotArea({ view, width, height, readoutRoom, axis, summary, draw }: Props) {
+export const PlotArea = memo(function PlotAreaOf(props: Props) {
+  const { view, width, height, axis, summary, draw } = props;
+  const readoutRoom = { width: props.readoutWidth, height: props.readoutHeight };
   const fontSize = useLabelSize();
   const gutter = Math.max(0, ...axis.map(({ text }) => textWidth(text, fontSize) + space.s));
   const { from, to } = view.range;
@@ -57,7 +60,7 @@ export function PlotArea({ view, width, height, readoutRoom, axis, summary, draw
       <Cursor {...{ plot, gutter, readoutRoom, stops, summary, control, touch }} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   area: { flex: 1 },

@@ -1,9 +1,13 @@
+import { useMemo } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
+  type PanGestureConfig,
+  type PinchGestureConfig,
+  type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { nearestIndex } from '../../Helpers/Charts/zoom';
@@ -18,7 +22,7 @@ const UPRIGHT = 12;
  * A sideways drag reads values, or pans once zoomed. Holding first always reads, and two fingers
  * always pan. A tap leaves the cursor in place until the next.
  */
-export function useTouch(control: ChartControl, isZoomed: boolean) {
+function gesturesFor(control: ChartControl, isZoomed: boolean) {
   const { pointerX, wanted, moving, stopXs, zoomBy, panBy, commit, reset } = control;
 
   const read = ({ x }: { x: number }) => {
@@ -38,7 +42,7 @@ export function useTouch(control: ChartControl, isZoomed: boolean) {
     }
   };
 
-  const hold = usePanGesture({
+  const hold: PanGestureConfig = {
     activateAfterLongPress: HOLD_MS,
     maxPointers: 1,
     onActivate: event => {
@@ -48,8 +52,8 @@ export function useTouch(control: ChartControl, isZoomed: boolean) {
     },
     onUpdate: read,
     onDeactivate: release,
-  });
-  const drag = usePanGesture({
+  };
+  const drag: PanGestureConfig = {
     activeOffsetX: [-SIDEWAYS, SIDEWAYS],
     failOffsetY: [-UPRIGHT, UPRIGHT],
     averageTouches: true,
@@ -63,16 +67,16 @@ export function useTouch(control: ChartControl, isZoomed: boolean) {
       }
     },
     onDeactivate: release,
-  });
-  const pinch = usePinchGesture({
+  };
+  const pinch: PinchGestureConfig = {
     onActivate: begin,
     onUpdate: event => {
       'worklet';
       zoomBy(event.scaleChange, event.focalX);
     },
     onDeactivate: release,
-  });
-  const tap = useTapGesture({
+  };
+  const tap: TapGestureConfig = {
     maxDistance: UPRIGHT,
     onActivate: ({ x }) => {
       'worklet';
@@ -80,8 +84,8 @@ export function useTouch(control: ChartControl, isZoomed: boolean) {
       const again = before !== null && nearestIndex(stopXs, before) === nearestIndex(stopXs, x);
       pointerX.set(again ? null : x);
     },
-  });
-  const doubleTap = useTapGesture({
+  };
+  const doubleTap: TapGestureConfig = {
     numberOfTaps: 2,
     maxDelay: 300,
     maxDistance: 3 * UPRIGHT,
@@ -89,11 +93,17 @@ export function useTouch(control: ChartControl, isZoomed: boolean) {
       'worklet';
       scheduleOnRN(reset);
     },
-  });
+  };
 
+  return { hold, drag, pinch, tap, doubleTap };
+}
+
+export function useTouch(control: ChartControl, isZoomed: boolean) {
+  // Each new configuration is sent to the native side.
+  const gestures = useMemo(() => gesturesFor(control, isZoomed), [control, isZoomed]);
   return useCompetingGestures(
-    hold,
-    useSimultaneousGestures(drag, pinch),
-    useSimultaneousGestures(tap, doubleTap),
+    usePanGesture(gestures.hold),
+    useSimultaneousGestures(usePanGesture(gestures.drag), usePinchGesture(gestures.pinch)),
+    useSimultaneousGestures(useTapGesture(gestures.tap), useTapGesture(gestures.doubleTap)),
   );
 }

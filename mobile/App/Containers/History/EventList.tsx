@@ -1,6 +1,6 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import type { TimeRange } from '@sensor-companion/core/time';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../Components/AppText';
@@ -14,14 +14,23 @@ import { panelOf } from '../SensorPanels';
 import { useAlertEvents } from './useAlertEvents';
 
 const listNames = ['events', 'alerts'] as const;
+/** The chart leaves room for no more on a phone. */
+const FIRST_ROWS = 4;
 
 interface Props {
   sensor: Sensor;
   range: TimeRange;
   /** Scrolls with the list, above it. */
   header: ReactElement;
-  onPick(event: HistoryEvent): void;
+  onPick(event: TimeRange): void;
 }
+
+type RowProps = ReturnType<HistoryEvent['describe']> & TimeRange & Pick<Props, 'onPick'>;
+
+/** The list renders all its rows again for each batch that it adds. */
+const EventRow = memo(function EventRowOf({ from, to, onPick, ...row }: RowProps) {
+  return <ListRow {...row} trailing={null} onPress={() => onPick({ from, to })} />;
+});
 
 export function EventList({ sensor, range, header, onPick }: Props) {
   const { t } = useTranslation();
@@ -29,9 +38,17 @@ export function EventList({ sensor, range, header, onPick }: Props) {
   const [listed, setListed] = useState<(typeof listNames)[number]>('events');
   const lists = {
     events: panelOf(sensor.type).useEvents(sensor, range),
-    alerts: useAlertEvents(sensor, range),
+    alerts: useAlertEvents(sensor, range, listed === 'alerts'),
   };
   const { items, load, more } = lists[listed];
+
+  const pick = useCallback(
+    (event: TimeRange) => {
+      onPick(event);
+      list.current?.scrollToOffset({ offset: 0 });
+    },
+    [onPick],
+  );
 
   function footer() {
     if (load.state === 'loading' || (load.state === 'ready' && more)) {
@@ -71,16 +88,10 @@ export function EventList({ sensor, range, header, onPick }: Props) {
       }
       ListFooterComponent={footer()}
       renderItem={({ item }) => (
-        <ListRow
-          {...item.describe()}
-          trailing={null}
-          onPress={() => {
-            onPick(item);
-            list.current?.scrollToOffset({ offset: 0 });
-          }}
-        />
+        <EventRow {...item.describe()} from={item.from} to={item.to} onPick={pick} />
       )}
-      windowSize={5}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={3}
       onEndReached={load.state === 'ready' ? more : undefined}
     />
   );

@@ -1,11 +1,11 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import { MINUTE, type TimeRange } from '@sensor-companion/core/time';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useChartView } from '../../Components/Charts/useChartView';
 import { periodAround, type Period } from '../../Helpers/Charts/periods';
 import { contains, middleOf } from '../../Helpers/Charts/plot';
 import { useRuntime } from '../../Stores/RuntimeProvider';
-import { useFirstReadingAt } from '../../Stores/Series';
+import { useHistoryStart } from '../../Stores/Series';
 import { useMinute } from '../Charts/useRecentView';
 import { panelOf } from '../SensorPanels';
 
@@ -18,7 +18,7 @@ export type HistoryRange = ReturnType<typeof useHistoryRange>;
 export function useHistoryRange(sensor: Sensor) {
   const now = useMinute();
   const { firstWeekday } = useRuntime().device.locale.get();
-  const firstAt = Math.min(useFirstReadingAt(sensor.id) ?? now, Date.parse(sensor.createdAt));
+  const firstAt = useHistoryStart(sensor);
   const [period, setPeriod] = useState(() => periodAround('week', now, firstWeekday));
   const { shownRange } = panelOf(sensor.type);
   const todayEndsAt = periodAround('day', now).to;
@@ -30,6 +30,14 @@ export function useHistoryRange(sensor: Sensor) {
   );
   const view = useChartView(home, bounds, now);
   const hasLeftPeriod = !view.focus && !contains(home, view.range);
+
+  const showEvent = useCallback(
+    (event: TimeRange) => {
+      const margin = Math.max(AROUND_EVENT_MS, (event.to - event.from) / 8);
+      view.focusOn({ from: event.from - margin, to: event.to + margin }, middleOf(event));
+    },
+    [view],
+  );
 
   function pick(next: Period) {
     setPeriod(next);
@@ -49,9 +57,6 @@ export function useHistoryRange(sensor: Sensor) {
       pick(
         periodAround(unit, Math.min(now, (view.zoomed ? view.range : period).to - 1), firstWeekday),
       ),
-    showEvent(event: TimeRange) {
-      const margin = Math.max(AROUND_EVENT_MS, (event.to - event.from) / 8);
-      view.focusOn({ from: event.from - margin, to: event.to + margin }, middleOf(event));
-    },
+    showEvent,
   };
 }

@@ -30,6 +30,7 @@ function Card({ sensor, onOpen }: { sensor: Sensor } & Pick<Props, 'onOpen'>) {
 
   return (
     <Tappable
+      testID="card"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onOpen(sensor.id)}
       style={styles.card}
