@@ -167,6 +167,7 @@ test('"Will alerts reach me?" has the remedy that this OS allows', async ({
   await openSettings(page);
   await button(page, 'Will alerts reach me?').click();
   const check = name => mainOf(page).getByRole('group', { name, exact: true });
+  await expect(check('This sensor’s alerts')).toContainText('cannot come until a limit is set');
   const background = check('When the app is not on screen');
   await expect(background).toContainText('only if location is allowed all the time');
   await button(page, 'Allow').click();

@@ -42,6 +42,8 @@ export interface Rule<State = unknown, Config = JsonObject> {
   event: string;
   /** The kinds of reading that it is given. */
   kinds?: readonly ReadingKind[];
+  /** It raises nothing until it is given a limit. */
+  needsLimit?: true;
   /** A rule is on, with no limits, delay or quiet hours, unless this says otherwise. */
   defaults?: Partial<Omit<AlertRule, 'event'>>;
   /**

@@ -4,7 +4,7 @@ import { toCelsius, type TemperatureUnit } from '../../units';
 import type { Preset, SensorType } from '../definition';
 import { temperatureRule } from './rule';
 
-export { limitOn, sideBroken, sides, type Limits, type Side } from './limits';
+export { hasLimits, limitOn, sideBroken, sides, type Limits, type Side } from './limits';
 export { temperatureRule } from './rule';
 
 type Range = [low: number | null, high: number | null];

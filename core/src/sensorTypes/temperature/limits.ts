@@ -12,6 +12,9 @@ export type Limits = Pick<AlertRule, 'thresholdLow' | 'thresholdHigh' | 'thresho
 export const limitOn = (limits: Limits, side: Side): number | null =>
   side === 'high' ? limits.thresholdHigh : limits.thresholdLow;
 
+export const hasLimits = (limits: Limits | undefined): limits is Limits =>
+  limits !== undefined && sides.some(side => limitOn(limits, side) !== null);
+
 /**
  * How far a raw reading lies beyond one limit, negative inside it. Both are first rounded as they
  * are shown in the unit that the limit was set in, so that every phone agrees.

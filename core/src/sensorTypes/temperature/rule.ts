@@ -2,7 +2,7 @@ import type { Sample } from '../../model';
 import { alertRuleOf, type Rule, type RuleContext } from '../../rules';
 import { gapAfterMs, HOUR, MINUTE } from '../../time';
 import { openLatches, stepLatches, type Latches } from './latches';
-import { isBeyond, limitOn, sideBroken, sides, type Side } from './limits';
+import { hasLimits, isBeyond, limitOn, sideBroken, sides, type Side } from './limits';
 
 export const SETTLE_MS = HOUR;
 /** A reading's time may be snapped back to just before the preset was chosen. */
@@ -26,8 +26,7 @@ export interface TemperatureState {
   holes: Hole[];
 }
 
-const isWatching = ({ rule }: RuleContext) =>
-  rule.enabled && sides.some(side => limitOn(rule, side) !== null);
+const isWatching = ({ rule }: RuleContext) => rule.enabled && hasLimits(rule);
 
 const brokenBy = (raw: number, { rule, settings }: RuleContext) =>
   sideBroken(raw, settings.calibrationOffset, rule);
@@ -53,6 +52,7 @@ function judge(state: TemperatureState, reading: Sample, context: RuleContext) {
 export const temperatureRule: Rule<TemperatureState> = {
   event: 'temperature',
   kinds: ['temperature'],
+  needsLimit: true,
   messages: {
     high: 'Too warm: {{value, temperature}}, above your limit of {{limit, limit}}.',
     low: 'Too cold: {{value, temperature}}, below your limit of {{limit, limit}}.',

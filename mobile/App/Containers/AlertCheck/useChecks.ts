@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Sensor } from '@sensor-companion/core/model';
 import { isQuietAt } from '@sensor-companion/core/rules';
-import { rulesOf } from '@sensor-companion/core/sensorTypes';
+import { hasLimits, ruleOf, rulesOf } from '@sensor-companion/core/sensorTypes';
 import { useDropMessage } from '../../Components/DropMessage';
 import { scanNeedsBackgroundLocation } from '../../Services/Device/Permissions';
 import { useLiveWay, useMute } from '../../Stores/Alerts';
@@ -61,6 +61,11 @@ function useSwitchesFinding(sensor: Sensor): Finding {
   if (until !== undefined) {
     const text = t('alerts.muted', { time: format.date(until, 'time') });
     return found('limit', text, t('alerts.unmute'), unmute);
+  }
+  const idle = on.find(rule => ruleOf(sensor.type, rule.event)?.needsLimit && !hasLimits(rule));
+  if (idle) {
+    const text = t('alerts.check.switches.noLimits', { rule: ruleNameOf(t, idle.event) });
+    return found('limit', text, t('alerts.check.change'), openSettings);
   }
   const rules = on.map(({ event }) => ruleNameOf(t, event)).join(', ');
   return good(t('alerts.check.switches.good', { rules }));

@@ -1,27 +1,23 @@
 import { addSensor } from '@sensor-companion/core/api';
-import type { Sensor, SettingsChange } from '@sensor-companion/core/model';
+import type { Sensor } from '@sensor-companion/core/model';
 import { SECOND, type Clock } from '@sensor-companion/core/time';
 import { createObservable } from '../../Helpers/emitter';
 import type { Api } from '../Api';
 import type { Device, SignalSample } from '../Bluetooth/Drivers';
-import { measured, withNewest } from '../Bluetooth/Drivers/Shared/device';
+import { withNewest } from '../Bluetooth/Drivers/Shared/device';
 import type { Radio } from '../Bluetooth/radio';
 import { createReceivers, type Hearing } from '../Bluetooth/receivers';
 import type { Connection, LinkError } from '../Bluetooth/SensorLink';
-import { onAbort, startSession } from '../Bluetooth/waiting';
+import { onAbort } from '../Bluetooth/waiting';
 import type { SensorCache } from '../Cache/sensorCache';
 import type { Collector } from '../Collector';
 import { createCandidates, isMeasurement } from './candidates';
 import { twinsOf } from './choices';
-import { greet, needsConnection, pairingFailureOf } from './greeting';
+import { followMeasurements, greet, needsConnection, pairingFailureOf } from './greeting';
 import { nextState, type PairingEvent, type PairingState, type StateAt } from './machine';
+import { firstReadings, hardwareOf, type NewSensor } from './saving';
 
-export const SEARCH_MS = 15 * SECOND;
-
-export interface NewSensor extends SettingsChange {
-  type: string;
-  name: string;
-}
+const SEARCH_MS = 15 * SECOND;
 
 interface Parts {
   api: Api;
@@ -167,44 +163,27 @@ export function createPairingFlow({ api, clock, radio, sensors, collector }: Par
         }
       });
     }
-    if (connection && picked.driver.connected) {
+    if (connection) {
       const onLost = () => {
         connection = null;
         change({ contact: needsConnection(picked) ? 'lost' : 'heard' });
       };
       onAbort(signal, connection.onLost(onLost));
-      const opening = picked.driver.connected.openSession(connection, {
-        // As advertised: what pairing has made, such as an owner's key, is not used before Save.
-        pairing: picked.device.pairing,
-        clock,
-        onSample(sample) {
-          if (isMeasurement(sample)) {
-            measurements = [...measurements.filter(s => s.signal !== sample.signal), sample];
-            show([sample]);
-          }
-        },
+      followMeasurements(picked, connection, { clock, signal }, sample => {
+        measurements = [...measurements.filter(s => s.signal !== sample.signal), sample];
+        show([sample]);
       });
-      startSession(opening, clock, signal).then(
-        session => onAbort(signal, () => session.stop()),
-        // The live value is a courtesy. The collector will open a session of its own.
-        () => {},
-      );
     }
   }
 
   async function attach(picked: Hearing, device: Device, choice: NewSensor) {
     const { signal } = step;
-    const { hardwareId, model, firmware, pairing, batteryPct } = device;
     const known = addedAs({ ...picked, device });
     const sensor = await api.call(addSensor, {
       body: {
         ...(known ? { type: known.type, name: known.name } : choice),
-        hardwareId: known?.hardwareId ?? hardwareId,
-        protocol: picked.driver.id,
-        model: model.slice(0, 100),
-        firmware: firmware?.slice(0, 100),
-        pairing,
-        batteryPct: batteryPct === null ? null : Math.round(batteryPct),
+        ...hardwareOf(picked, device),
+        hardwareId: (known ?? device).hardwareId,
       },
     });
     sensors.put(sensor);
@@ -215,14 +194,8 @@ export function createPairingFlow({ api, clock, radio, sensors, collector }: Par
   }
 
   function handOver(picked: Hearing, sensor: Sensor) {
-    const { localId, device, at } = picked;
-    // What a beacon showed in the list is the first reading where the sensor has none yet.
-    const heard = [
-      ...measured('temperature', device.temperature, at),
-      ...measured('battery', device.batteryPct, at),
-      ...[...candidates.measurementsOf(localId), ...measurements].sort((a, b) => a.at - b.at),
-    ];
-    const samples = [...new Map(heard.map(sample => [sample.signal, sample])).values()];
+    const { localId } = picked;
+    const samples = firstReadings(picked, [...candidates.measurementsOf(localId), ...measurements]);
     const handover = { localId, samples, connection };
     connection = null;
     dispatch({ type: 'finished', sensorId: sensor.id });

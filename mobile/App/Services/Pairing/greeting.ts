@@ -3,7 +3,8 @@ import type { Device, SignalSample } from '../Bluetooth/Drivers';
 import type { Radio } from '../Bluetooth/radio';
 import type { Hearing } from '../Bluetooth/receivers';
 import { failureOf, LinkError, type Connection, type LinkFailure } from '../Bluetooth/SensorLink';
-import { HANDSHAKE_TIMEOUT_MS, within } from '../Bluetooth/waiting';
+import { HANDSHAKE_TIMEOUT_MS, onAbort, startSession, within } from '../Bluetooth/waiting';
+import { isMeasurement } from './candidates';
 import type { PairingFailure, Stage } from './machine';
 
 /** A connection that would only add the firmware version is not worth a long wait. */
@@ -75,6 +76,28 @@ export async function greet(picked: Hearing, parts: Parts): Promise<Greeted> {
         : asHeard;
     case 'connection':
       return connectAndPair(picked, parts);
+  }
+}
+
+/** Keeps the value on the naming step live, until the signal aborts. */
+export function followMeasurements(
+  { driver, device }: Hearing,
+  connection: Connection,
+  { clock, signal }: Pick<Parts, 'clock' | 'signal'>,
+  onMeasurement: (sample: SignalSample) => void,
+) {
+  const opening = driver.connected?.openSession(connection, {
+    // As advertised: what pairing has made, such as an owner's key, is not used before Save.
+    pairing: device.pairing,
+    clock,
+    onSample: sample => isMeasurement(sample) && onMeasurement(sample),
+  });
+  if (opening) {
+    startSession(opening, clock, signal).then(
+      session => onAbort(signal, () => session.stop()),
+      // The live value is a courtesy. The collector will open a session of its own.
+      () => {},
+    );
   }
 }
 

@@ -1,10 +1,9 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import { alertRuleOf } from '@sensor-companion/core/rules';
-import { temperatureRule } from '@sensor-companion/core/sensorTypes';
+import { hasLimits, temperatureRule } from '@sensor-companion/core/sensorTypes';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../Components/AppText';
-import { hasLimits } from '../../../Stores/Series';
 import { useRehearsal } from '../../../Stores/Settings';
 import { space, themedStyles } from '../../../Theme';
 import { useLastValid } from '../../SettingsFields/useLastValid';

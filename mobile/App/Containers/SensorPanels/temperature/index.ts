@@ -1,5 +1,5 @@
 import { alertRuleOf } from '@sensor-companion/core/rules';
-import { limitOn, sideBroken, sides, temperatureRule } from '@sensor-companion/core/sensorTypes';
+import { hasLimits, sideBroken, temperatureRule } from '@sensor-companion/core/sensorTypes';
 import type { SensorPanel } from '../SensorPanel';
 import { temperatureCharts } from './charts';
 import { CustomLimits } from './LimitFields';
@@ -16,7 +16,7 @@ export const temperaturePanel: SensorPanel = {
     }
     const text = format.sensorTemperature(reading.value, sensor);
     const limits = alertRuleOf(sensor, temperatureRule);
-    if (!limits.enabled || sides.every(side => limitOn(limits, side) === null)) {
+    if (!limits.enabled || !hasLimits(limits)) {
       return { text };
     }
     const side = sideBroken(reading.value, sensor.calibrationOffset, limits);
