@@ -1,4 +1,5 @@
 import { addSensorWithHistory, historyOf } from '../server/test/support/history';
+import { storeBacklog, storedText } from './support/phoneStorage';
 import { simulatorOf } from './support/simulator';
 import { expect, expectAccessible, openApp, test } from './support/test';
 
@@ -6,17 +7,6 @@ const always = { from: 0, to: Date.parse('2100-01-01') };
 
 // The app's own files stay within reach, as they do on a phone.
 const isApiCall = url => !url.pathname.startsWith('/app');
-
-/** All that the app has written to its storage, which in a browser is IndexedDB. */
-const storedText = page =>
-  page.evaluate(async () => {
-    const result = request => new Promise(done => (request.onsuccess = () => done(request.result)));
-    const database = await result(window.indexedDB.open('sensor-companion'));
-    const [store] = database.objectStoreNames;
-    const values = await result(database.transaction(store).objectStore(store).getAll());
-    database.close();
-    return values.join('\n');
-  });
 
 const expectStored = (page, pattern) => expect.poll(() => storedText(page)).toMatch(pattern);
 
@@ -90,30 +80,6 @@ test('a server slower than 10 s counts as offline', async ({ page, server, owner
   await expect(page.getByRole('main').getByText('Hall')).toBeVisible();
   await expect(page.getByText('Offline', { exact: true })).toBeVisible({ timeout: 30_000 });
 });
-
-/** Puts chunks of 250 temperatures into the stored queue. The one at `damaged` is cut short. */
-const storeBacklog = (page, backlog) =>
-  page.evaluate(async ({ accountId, sensorId, chunks, damaged }) => {
-    const opening = window.indexedDB.open('sensor-companion');
-    await new Promise(done => (opening.onsuccess = done));
-    const [name] = opening.result.objectStoreNames;
-    const writing = opening.result.transaction(name, 'readwrite');
-    const rows = Array.from({ length: 250 }, (_, row) => [
-      0,
-      row * 1000,
-      'temperature',
-      4,
-      10,
-      null,
-    ]);
-    const text = JSON.stringify({ sensors: [sensorId], rows });
-    for (let chunk = 0; chunk < chunks; chunk++) {
-      const first = Date.parse('2026-01-01') + chunk * 250_000;
-      const key = `queue.v1.${accountId}.${chunk}.250.${first}.${first + 249_000}`;
-      writing.objectStore(name).put(chunk === damaged ? text.slice(0, 99) : text, key);
-    }
-    await new Promise(done => (writing.oncomplete = done));
-  }, backlog);
 
 test('a backlog shows its progress, and a corrupt chunk is reported', async ({
   page,

@@ -41,6 +41,22 @@ test('twice a day: the morning dose is taken, and only the evening one brings a 
   await expect.poll(home.stored).toHaveLength(1);
 });
 
+test('offline, an earlier opening from the box’s log turns a missed dose into a taken one', async ({
+  home,
+  server,
+}) => {
+  const { act, card } = await home.pair('Family Pill Box', { preset: 'Once a day' });
+  await card.getByLabel('In range').click();
+  await act('Open lid');
+  await home.reopenAt('2027-01-04T08:40:00Z');
+  await home.tap(/^Pill box, Missed 08:00/);
+
+  server.switches.fail = Infinity;
+  await card.getByRole('button', { expanded: false }).click();
+  await card.getByLabel('In range').click();
+  await expect(home.app.getByText(/^Taken at 07:5\d$/)).toBeVisible({ timeout: 90_000 });
+});
+
 test('a Shelly door sensor is the lid of a box with edited times, also offline', async ({
   page,
   home,

@@ -1,5 +1,5 @@
 import { editRecord, listRecords } from '@sensor-companion/core/api';
-import type { JsonObject, Sensor } from '@sensor-companion/core/model';
+import { readingKinds, type JsonObject, type Sensor } from '@sensor-companion/core/model';
 import { nightRecords, type RecordKind } from '@sensor-companion/core/sensorTypes';
 import { DAY, MINUTE, SECOND, type TimeRange } from '@sensor-companion/core/time';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
@@ -38,8 +38,11 @@ function useFetchedRecords<Item>(
     },
   });
   const { data } = query;
+  // A sensor's log can bring an event from before the fetch, and one that is given twice counts once.
+  const isEvent = kind.readingKind && readingKinds[kind.readingKind].nature === 'event';
+  const ownFrom = isEvent ? range.from : data?.knownUntil;
   const own = useOwnReadings(sensorId, kind.readingKind, {
-    from: data && kind.extend ? data.knownUntil : range.to,
+    from: (kind.extend && ownFrom) ?? range.to,
     to: range.to,
   });
   const minute = Math.floor(useNow() / MINUTE) * MINUTE;

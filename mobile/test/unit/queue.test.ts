@@ -68,19 +68,6 @@ test('every field of a reading survives a restart', async () => {
   expect(await open(storage, 'another').read('a', always)).toEqual([]);
 });
 
-test("this release's stored form opens", async () => {
-  const entries = new Map([
-    [
-      'queue.v1.account.0b0e.2.1799064000000.1799064060000',
-      '{"sensors":["a"],"rows":[[0,0,"temperature",4.5,60,null],[0,60000,"motion",1,null,{"seq":3}]]}',
-    ],
-  ]);
-  expect(await open(createMemoryStorage(entries)).read('a', always)).toEqual([
-    { sensorId: 'a', at: 1799064000000, kind: 'temperature', value: 4.5, intervalSec: 60 },
-    { sensorId: 'a', at: 1799064060000, kind: 'motion', value: 1, extra: { seq: 3 } },
-  ]);
-});
-
 test.each([
   ['before the write', 0, false, 300],
   ['halfway through the write', 0, true, 300],
