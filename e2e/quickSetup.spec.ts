@@ -97,6 +97,7 @@ test("a preset's limits are under Advanced, which stays open over an error", asy
   await preset(page, 'Fridge').click();
   await expect(page.getByTestId('setupSentence')).toBeInViewport({ ratio: 1 });
   await button(page, 'Advanced').click();
+  await expect(mainOf(page).getByText(/The phone keeps one reading per interval/)).toBeVisible();
   await field(page, 'Too warm').fill('0');
   await button(page, 'Advanced').click();
   await expect(button(page, 'Advanced')).toHaveAttribute('aria-expanded', 'true');

@@ -37,6 +37,7 @@ const useStyles = themedStyles(palette => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
+    paddingVertical: space.s,
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },

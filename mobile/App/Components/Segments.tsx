@@ -9,10 +9,19 @@ interface Props<Value> {
   value: Value;
   onChange: (value: Value) => void;
   disabled?: boolean;
+  /** Two on each line, so that none is left alone on the last. */
+  paired?: boolean;
 }
 
 /** One choice among a few short ones. It wraps when the text is large. */
-export function Segments<Value>({ label, options, value, onChange, disabled }: Props<Value>) {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled,
+  paired,
+}: Props<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -25,7 +34,7 @@ export function Segments<Value>({ label, options, value, onChange, disabled }: P
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+            style={[styles.segment, paired && styles.paired, chosen && styles.chosen]}
           >
             <AppText variant={chosen ? 'smallStrong' : 'small'} tone={chosen ? 'onAccent' : 'text'}>
               {option.label}
@@ -52,5 +61,6 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: space.s,
     borderRadius: corner.control,
   },
+  paired: { minWidth: '50%' },
   chosen: { backgroundColor: palette.accent },
 }));

@@ -2,11 +2,9 @@ import type { SettingsChange } from '@sensor-companion/core/model';
 import { defaultSettings } from '@sensor-companion/core/sensorTypes';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ActionButton } from '../../Components/ActionButton';
-import { AppText } from '../../Components/AppText';
 import { Banner } from '../../Components/Banner';
-import { Segments } from '../../Components/Segments';
+import { FieldError } from '../../Components/FieldError';
 import { TextField } from '../../Components/TextField';
 import { useFormat } from '../../Localization/FormatContext';
 import { deliveriesOf } from '../../Services/Collector/delivery';
@@ -16,7 +14,7 @@ import { QuickSetup, useInitialSetup } from '../QuickSetup';
 import { checkDraft } from '../SettingsFields/checkDraft';
 import { PairedStatus } from './PairedStatus';
 import { StepPage, type StepProps } from './StepPage';
-import { useStyles } from './styles';
+import { TypeChoice } from './TypeChoice';
 
 /** What the user has changed. The rest follows from the sensor. */
 export interface Draft {
@@ -34,7 +32,6 @@ interface Props extends StepProps<'naming'> {
 export function NameStep({ flow, state, draft, onEdit }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const styles = useStyles();
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const { device, picked, saving, saveError } = state;
 
@@ -58,14 +55,7 @@ export function NameStep({ flow, state, draft, onEdit }: Props) {
 
   const footer = (
     <>
-      {problem !== undefined && (
-        <Banner
-          level="problem"
-          icon="alert-circle-outline"
-          title={t('pairing.name.notSaved')}
-          detail={problem}
-        />
-      )}
+      <FieldError message={problem && t('settings.mendFirst', { problem })} />
       <ActionButton label={t('common.save')} busy={saving} onPress={save} />
     </>
   );
@@ -94,22 +84,11 @@ export function NameStep({ flow, state, draft, onEdit }: Props) {
         returnKeyType="done"
         onChangeText={typedName => onEdit({ typedName })}
       />
-      {types.length > 1 && (
-        <View style={styles.stack}>
-          <AppText aria-hidden variant="small" tone="muted">
-            {t('pairing.name.useAs')}
-          </AppText>
-          <Segments
-            label={t('pairing.name.useAs')}
-            options={types.map(value => ({ value, label: format.typeName(value) }))}
-            value={type}
-            onChange={chosen =>
-              chosen !== type &&
-              onEdit({ type: chosen, setup: undefined, suggestedName: undefined })
-            }
-          />
-        </View>
-      )}
+      <TypeChoice
+        types={types}
+        chosen={type}
+        onChoose={chosen => onEdit({ type: chosen, setup: undefined, suggestedName: undefined })}
+      />
       <QuickSetup
         key={type}
         type={type}

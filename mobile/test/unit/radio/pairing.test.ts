@@ -41,6 +41,17 @@ describe.each([
 });
 
 describe('the list', () => {
+  test('the search lasts 15 s, and then leaves no scan', async () => {
+    const home = await createSensorHome();
+    const phone = await home.phone();
+    const flow = phone.startFlow();
+    expect(flow.searchEndsAt.get() - home.clock.now()).toBe(15 * SECOND);
+    await home.pass(15 * SECOND - 1);
+    expect([flow.state.get().step, phone.radio.open().scans]).toEqual(['searching', 1]);
+    await home.pass(1);
+    expect([flow.state.get().step, phone.radio.open().scans]).toEqual(['searched', 0]);
+  });
+
   test('P1: with 10 dB of jitter and one slow sensor, no row moves, vanishes or flickers', async () => {
     const home = await createSensorHome();
     const phone = await home.phone();
