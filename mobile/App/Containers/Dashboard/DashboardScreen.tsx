@@ -52,6 +52,11 @@ export function DashboardScreen({ navigation, route }: ScreenProps<'Dashboard'>)
           title={t('dashboard.settings')}
           onPress={() => navigation.navigate('SensorSettings', { sensorId })}
         />
+        <ListRow
+          icon="lightning-bolt-outline"
+          title={t('integrations.automation.ofSensor')}
+          onPress={() => navigation.navigate('Automations', { sensorId })}
+        />
       </Section>
     </Page>
   );
