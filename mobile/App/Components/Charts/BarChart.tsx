@@ -1,4 +1,4 @@
-import type { TimeRange } from '@sensor-companion/core/time';
+import { DAY, HOUR, type TimeRange } from '@sensor-companion/core/time';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
@@ -83,7 +83,9 @@ export function BarChart({ bars, emptyText, findings, ...frame }: Props) {
           ))}
         </>
       );
-      return { marks, stops, notes: shading?.notes };
+      // The day of a clock change may have 23 hours.
+      const isByDay = columns.some(({ from, to }) => to - from >= DAY - HOUR);
+      return { marks, stops, notes: shading?.notes, isByDay };
     }
 
     const [busiest] = [...columns].sort((a, b) => totalOf(b) - totalOf(a));

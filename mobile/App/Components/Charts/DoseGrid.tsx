@@ -118,7 +118,7 @@ export function DoseGrid({ doses, ...frame }: Props) {
           };
         },
       }));
-      return { marks, stops };
+      return { marks, stops, isByDay };
     }
 
     const axis = times.map(time => ({

@@ -47,11 +47,13 @@ export const MovingLayer = memo(function MovingLayerOf({ plot, drawing, wanted }
 
   const label = (at: number, style: TickStyle) =>
     format.date(at, style === 'hour' && format.reader.uses24HourClock ? 'time' : style);
-  const ticks = timeTicks(range, { width, fontSize, label }).map(tick => ({
-    text: tick.label,
-    color: palette.muted,
-    place: { left: tick.left, top: height + 2, width: tick.width },
-  }));
+  const ticks = timeTicks(range, { width, fontSize, label, isByDay: drawing.isByDay }).map(
+    tick => ({
+      text: tick.label,
+      color: palette.muted,
+      place: { left: tick.left, top: height + 2, width: tick.width },
+    }),
+  );
   const notes = (drawing.notes ?? []).flatMap(({ x, y, room, text, tone = 'muted' }) => {
     const needed = Math.max(...text.split('\n').map(line => textWidth(line, fontSize)));
     const top = y - (text.split('\n').length * lineHeightOf(fontSize)) / 2;

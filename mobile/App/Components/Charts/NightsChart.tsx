@@ -72,7 +72,7 @@ export function NightsChart({ lanes, nights, emptyText, ...frame }: Props) {
       const marks = lanes.map((lane, index) => (
         <Path key={index} testID="lane" d={paths[index]} {...paintProps(lane)} />
       ));
-      return { marks, stops };
+      return { marks, stops, isByDay: true };
     }
 
     const axis = Array.from({ length: (foot - top) / step + 1 }, (_, index) => {

@@ -59,6 +59,8 @@ export interface Drawing {
   stops: CursorStop[];
   notes?: Note[];
   guides?: Guide[];
+  /** Each mark stands for a whole day or more, so an hour under it would mislead. */
+  isByDay?: boolean;
 }
 
 export interface AxisLabel {

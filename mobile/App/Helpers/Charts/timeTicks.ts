@@ -74,6 +74,7 @@ interface TickOptions {
   width: number;
   fontSize: number;
   label(at: number, style: TickStyle): string;
+  isByDay?: boolean;
 }
 
 /** Undefined if this step's labels would touch. */
@@ -121,7 +122,7 @@ function ticksAt(step: Step, range: TimeRange, options: TickOptions): TimeTick[]
 /** Round moments of the phone's own time zone, as close together as their labels allow. */
 export function timeTicks(range: TimeRange, options: TickOptions): TimeTick[] {
   const msPerPoint = (range.to - range.from) / options.width;
-  for (const step of STEPS) {
+  for (const step of STEPS.filter(({ ms }) => !options.isByDay || ms >= DAY)) {
     const tightest = options.fontSize * (step.centred ? 2.5 : 4);
     const ticks = step.ms / msPerPoint >= tightest && ticksAt(step, range, options);
     if (ticks) {

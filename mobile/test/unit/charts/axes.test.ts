@@ -48,6 +48,17 @@ describe('time labels', () => {
     );
   });
 
+  test('name no hours under marks that stand for whole days, however wide the chart', () => {
+    vi.stubEnv('TZ', 'UTC');
+    const week = { from: Date.parse('2027-01-04'), to: Date.parse('2027-01-11') };
+    const onTablet = isByDay =>
+      timeTicks(week, { width: 760, fontSize: 12, label: labelsIn('en-GB'), isByDay })
+        .map(tick => tick.label)
+        .join(' ');
+    expect(onTablet(false)).toContain('12:00');
+    expect(onTablet(true)).toBe('Mon Tue Wed Thu Fri Sat Sun');
+  });
+
   test('C6: leave out the hour that a clock change skips', () => {
     vi.stubEnv('TZ', 'Europe/Helsinki');
     expect(labels('2026-03-29T00:30+02:00', '2026-03-29T06:30+03:00')).toEqual([
