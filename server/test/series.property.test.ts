@@ -124,6 +124,12 @@ test('series, gaps and statistics equal a plain computation for any range, zone 
           expect(seriesOf(rows, request)).toMatchObject(nearSeries(served));
           const cached = seriesOf(rows.slice(0, cut % rows.length), request);
           expect(joinSeries(cached, rows)).toMatchObject(nearSeries(served));
+          // As when a sensor's log fills a gap, or brings what came before the first reading.
+          const filled = served.buckets[cut % served.buckets.length];
+          const holed = rows.filter(({ at }) => !(at >= filled?.firstAt && at <= filled?.lastAt));
+          for (const known of [holed, rows.slice(cut % rows.length)]) {
+            expect(joinSeries(seriesOf(known, request), rows)).toMatchObject(nearSeries(served));
+          }
 
           const outside = await owner.call(
             getExcursions,

@@ -1,3 +1,4 @@
+import { readingKinds } from '../model';
 import { SECOND, type TimeRange } from '../time';
 import { bucketFinder, firstIndex, gridFor, gridOf, type Grid } from './grid';
 import {
@@ -37,7 +38,7 @@ export function seriesOf(points: readonly Point[], request: SeriesRequest): Seri
   return builder.finish();
 }
 
-/** Undoes the closing of each bucket, so that later readings can follow on. */
+/** Undoes the closing of each bucket, so that more readings can join it. */
 function reopen(series: Series): Piece[] {
   const bucketAt =
     series.stepMs > 0 && bucketFinder(gridOf(series, series.stepMs, series.timeZone));
@@ -64,36 +65,46 @@ function reopen(series: Series): Piece[] {
   });
 }
 
+const isInsideBucket = ({ buckets }: Series, { from, to }: TimeRange) =>
+  (buckets[firstIndex(buckets, ({ lastAt }) => lastAt >= to)]?.firstAt ?? Infinity) <= from;
+
+/** The readings that the series lacks before each of its buckets, and after the last. */
+function missingAround({ buckets, kind, from, to }: Series, points: readonly Point[]): Point[][] {
+  // The server may have dropped an earlier event as another phone's repeat.
+  const fillsHoles = readingKinds[kind].nature !== 'event';
+  return [...buckets, undefined].map((next, index) => {
+    const start = indexFrom(points, (buckets[index - 1]?.lastAt ?? from - 1) + 1);
+    return next && !fillsHoles ? [] : points.slice(start, indexFrom(points, next?.firstAt ?? to));
+  });
+}
+
 /**
- * Adds live or queued readings, oldest first, to a series from the server. Those no newer than its
- * last reading are taken to be in it already. A later `to` lengthens the range at the same step.
+ * Adds live or queued readings, oldest first, to a series from the server. Those between the first
+ * and last reading of a bucket are taken to be in it already.
  */
-export function joinSeries(series: Series, points: readonly Point[], to = series.to): Series {
-  const lastAt = series.buckets.at(-1)?.lastAt ?? series.before?.at ?? -Infinity;
-  const start = indexFrom(points, Math.max(lastAt + 1, series.from));
-  const end = indexFrom(points, to);
-  if ((points.at(-1)?.at ?? lastAt) <= lastAt && to === series.to) {
+export function joinSeries(series: Series, points: readonly Point[]): Series {
+  if (points.length === 0) {
     return series;
   }
-
-  const newer = points.slice(start, end);
-  const request = { ...series, to };
+  const missing = missingAround(series, points);
+  const count = missing.reduce((sum, { length }) => sum + length, series.buckets.length);
   const grid =
     series.stepMs > 0
-      ? gridOf(request, series.stepMs, series.timeZone)
-      : gridForCount(request, series.buckets.length + newer.length);
-  const justBefore = points[start - 1];
-  const builder = createSeriesBuilder(request, grid, {
-    before: justBefore && justBefore.at > lastAt ? justBefore : series.before,
-    after: series.after && series.after.at >= to ? series.after : (points[end] ?? null),
+      ? gridOf(series, series.stepMs, series.timeZone)
+      : gridForCount(series, count);
+  const before = points[indexFrom(points, series.from) - 1];
+  const after = points[indexFrom(points, series.to)];
+  const builder = createSeriesBuilder(series, grid, {
+    before: before && before.at > (series.before?.at ?? -Infinity) ? before : series.before,
+    after: after && after.at < (series.after?.at ?? Infinity) ? after : series.after,
   });
-  [...reopen(series), ...piecesOf(newer, request, grid)].forEach(builder.add);
+  const known = reopen(series);
+  missing
+    .flatMap((run, index) => piecesOf(run, series, grid).concat(known[index] ?? []))
+    .forEach(builder.add);
   const joined = builder.finish();
 
   // A reopened bucket no longer shows the gaps inside it.
-  const isNew = (gap: TimeRange) => gap.to > lastAt;
-  return {
-    ...joined,
-    gaps: [...series.gaps.filter(gap => !isNew(gap)), ...joined.gaps.filter(isNew)],
-  };
+  const hidden = series.gaps.filter(gap => isInsideBucket(series, gap));
+  return { ...joined, gaps: hidden.concat(joined.gaps).sort((a, b) => a.from - b.from) };
 }
