@@ -46,16 +46,16 @@ export function SleepChart({ sensor: { config }, records, ...frame }: Props) {
   const isSideBySide = range.to - range.from > LONGEST_IN_LANES;
 
   const { nights, states, columns } = useMemo(() => {
-    const shown = records.filter(night =>
-      isSideBySide ? endsIn(night, range) : overlaps(spanOf(night), range),
-    );
+    const ended = records.filter(night => endsIn(night, range));
+    const shown = isSideBySide ? ended : records.filter(night => overlaps(spanOf(night), range));
     const colors = { awake: palette.accent, light: palette.sleepLight, deep: palette.sleepDeep };
     const words = timeWords(format, now);
     // The window may have been another before, so only a recent night is shown with it.
     const recent = { from: Math.max(range.from, now - DAY), to: Math.min(range.to, now) + DAY / 8 };
     const windows = wakeWindowsIn(v.parse(WakeWindow, config), recent, format.reader.timeZone);
     return {
-      nights: shown,
+      // Zoomed into the middle of a night, the figures are still that night's.
+      nights: ended.length > 0 ? ended : shown,
       states: {
         lanes: phases.map(phase => ({ label: t(`charts.sleep.${phase}`), color: colors[phase] })),
         spans: shown.flatMap(laneSpansOf),
