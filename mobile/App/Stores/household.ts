@@ -43,7 +43,7 @@ export function startHousehold(runtime: Foundation, session: Session) {
       queryClient.invalidateQueries({ queryKey: [INTEGRATIONS_KEY] }),
     ),
   );
-  const outlet = { emit: readings.emit, changesRules: alerts.wouldChange };
+  const outlet = { emit: readings.emit, show: sensors.hear, changesRules: alerts.wouldChange };
   const collector = own(startCollector({ ...runtime, session, sensors, outlet }));
   own(alerts.followContact(collector.statuses));
   const phoneClock = runtime.platform.clock ?? systemClock;

@@ -12,12 +12,16 @@ import type { SignalSample } from '../Bluetooth/Drivers';
 import type { LinkStatus } from './Collector';
 
 const TEMPERATURE_TOLERANCE = 0.5;
+/** A smaller change is noise, and would redraw a card every second. */
+const VISIBLE_CHANGE = 0.095;
 /** A battery is noted hourly, and at once when it has moved by this many points. */
 const BATTERY = { intervalSec: 3600, tolerance: Infinity };
 const BATTERY_STEP = 5;
 
 export interface Outlet {
   emit(reading: SensorSample): void;
+  /** Moves the headline without storing anything. */
+  show(reading: SensorSample): void;
   changesRules(reading: SensorSample): boolean;
 }
 
@@ -25,6 +29,7 @@ export interface Outlet {
 export function createIntake(sensor: () => Sensor, clock: Clock, outlet: Outlet) {
   const windows = new Map<ReadingKind, { window: ThinningWindow; stopTimer: Stop }>();
   let latest: LinkStatus['latest'] = {};
+  let shownTemperature = Infinity;
 
   const emit = (sample: Sample) => outlet.emit({ ...sample, sensorId: sensor().id });
 
@@ -65,6 +70,12 @@ export function createIntake(sensor: () => Sensor, clock: Clock, outlet: Outlet)
       : () => {};
     windows.set(sample.kind, { window, stopTimer });
     kept.forEach(emit);
+
+    const looksNew = kept.length > 0 || Math.abs(sample.value - shownTemperature) > VISIBLE_CHANGE;
+    if (sample.kind === 'temperature' && looksNew) {
+      shownTemperature = sample.value;
+      outlet.show({ ...sample, sensorId: id });
+    }
   }
 
   return {

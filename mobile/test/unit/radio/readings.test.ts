@@ -32,6 +32,20 @@ describe('readings', () => {
     ).toEqual([24.9, 25.1]);
   });
 
+  test('the headline follows a broadcaster between the readings that are kept', async () => {
+    const { home, phone, sensor, simulated } = await withSensor(
+      { model: 'ruuviFormat3', temperature: 20 },
+      { choice: { reportIntervalSec: 3600 } },
+    );
+    const keptBefore = ofKind(phone, 'temperature').length;
+    for (const celsius of [20.3, 31, 20.1]) {
+      simulated.setTemperature(celsius);
+      await home.pass(2 * SECOND);
+      expect(phone.household.sensors.find(sensor.id).latest.temperature.value).toBe(celsius);
+    }
+    expect(ofKind(phone, 'temperature')).toHaveLength(keptBefore);
+  });
+
   test('a spike is not lost when the app leaves the screen before the interval ends', async () => {
     const { home, phone, simulated } = await withSensor({ model: 'ruuviFormat3' }, { os: IOS });
     simulated.setTemperature(40);
