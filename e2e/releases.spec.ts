@@ -121,7 +121,13 @@ test('a lived-in phone keeps nothing of a kind that the newest fixture lacks', a
     await page.unrouteAll();
     const upload = page.waitForRequest('**/readings/batch');
     await page.goto(`${server.url}/app/?devices=none`);
-    writeRelease(process.env.RELEASE, { ...kept, queued: (await upload).postDataJSON().readings });
+    const queued = (await upload)
+      .postDataJSON()
+      .readings.flatMap(({ times, values, ...row }) =>
+        times ? times.map((at, index) => ({ ...row, at: toIso(at), value: values[index] })) : row,
+      )
+      .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+    writeRelease(process.env.RELEASE, { ...kept, queued });
   }
   const newest = readRelease(process.env.RELEASE ?? releases.at(-1), server.url);
   expect([...kindsIn(newest)]).toEqual(expect.arrayContaining([...kindsIn(kept)]));

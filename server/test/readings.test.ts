@@ -4,6 +4,7 @@ import {
   listReadings,
   listSensors,
   removeSensor,
+  toBatchEntries,
   uploadReadings,
 } from '@sensor-companion/core/api';
 import { DAY, HOUR, MINUTE, SECOND, toIso } from '@sensor-companion/core/time';
@@ -29,6 +30,52 @@ test('duplicates are dropped, within a batch and across batches, and the first v
   expect(await sensor.upload(batch)).toEqual({ stored: 2, duplicates: 1, rejected: [] });
   expect(await sensor.upload(batch)).toEqual({ stored: 0, duplicates: 3, rejected: [] });
   expect((await sensor.readings(today)).map(({ value }) => value)).toEqual([4.125, 80]);
+});
+
+test('a run stores what its rows would, in under a fifth of the bytes', async () => {
+  const { owner, now, sensor, today } = await household();
+  const other = await addSensorWithHistory(owner);
+  const samples = [
+    ...samplesEvery(10, { from: now - HOUR, to: now }, at => 20 + (at % 7) / 100),
+    { at: now, value: 80, kind: 'battery' },
+    { at: now, value: 1, kind: 'motion', extra: { seq: 7 } },
+  ];
+  await other.upload(samples);
+  const readings = toBatchEntries(
+    samples.map(sample => ({ sensorId: sensor.id, kind: 'temperature', ...sample })),
+  );
+  const upload = () => owner.call(uploadReadings, { body: { readings } });
+  expect(await upload()).toEqual({ stored: 362, duplicates: 0, rejected: [] });
+  expect(await upload()).toEqual({ stored: 0, duplicates: 362, rejected: [] });
+  const storedOf = async each =>
+    (await each.readings(today)).map(row => ({ ...row, id: null, sensorId: null }));
+  expect(await storedOf(sensor)).toEqual(await storedOf(other));
+  expect(JSON.stringify(readings).length * 5).toBeLessThan(
+    JSON.stringify(samples.map(sensor.toRow)).length,
+  );
+});
+
+test('each bad reading of a run is rejected with its reason, and runs count toward the limit', async () => {
+  const { owner, now, sensor } = await household();
+  const run = { sensorId: sensor.id, kind: ' Temperature', times: [now], values: [4] };
+  const readings = [
+    {
+      ...run,
+      times: [now - 2, now / 1000, toIso(now), now + HOUR, now - 1],
+      values: [4, 4, 4, 4, 900],
+    },
+    { ...run, values: [] },
+    { ...run, extra: { seq: 1 } },
+    { ...run, sensorId: 'unknown' },
+  ];
+  const { stored, rejected } = await owner.call(uploadReadings, { body: { readings } });
+  expect(stored).toBe(1);
+  expect(rejected.map(({ index, reason }) => `${index} ${reason.split(':')[0]}`).join(', ')).toBe(
+    '0 times, 0 times, 0 at, 0 value, 1 values, 2 extra, 3 sensorId',
+  );
+  const long = { ...run, times: Array(5000).fill(now), values: Array(5000).fill(4) };
+  const { body } = await owner.send(uploadReadings, { body: { readings: [long, run] } });
+  expect(body.message).toContain('5000 readings');
 });
 
 test('one moment, however it is spelled, is one reading', async () => {

@@ -19,8 +19,9 @@ async function setUp(sensorFields = {}) {
   const uploads = { seen: [], before: async _readings => {} };
   const watch = async ({ url, body }) => {
     if (url === uploadReadings.path) {
-      uploads.seen.push(body.readings.map(({ at }) => Date.parse(at)));
-      await uploads.before(body.readings);
+      const times = body.readings.flatMap(entry => entry.times ?? Date.parse(entry.at));
+      uploads.seen.push(times.sort((a, b) => a - b));
+      await uploads.before(times);
     }
   };
   const extraFeatures = [{ register: ({ app }) => void app.addHook('preHandler', watch) }];

@@ -42,7 +42,7 @@ export const alertsFeature: Feature = {
     handle(changeSettings, async call => toWireSensor(await writeSettings(server, judge, call)));
 
     handle(rehearseRule, async ({ caller, params, body: { event, change } }) => {
-      const sensor = await getSensor(database.db, caller.accountId, params.sensorId);
+      const sensor = await getSensor(database, caller.accountId, params.sensorId);
       const rule = ruleOf(sensor.type, event);
       if (!rule) {
         throw invalid('This sensor has no such event.', 'event');
@@ -52,7 +52,7 @@ export const alertsFeature: Feature = {
     });
 
     handle(listConfigHistory, async ({ caller, params, query: { from, to } }) => {
-      const { id } = await getSensor(database.db, caller.accountId, params.sensorId);
+      const { id } = await getSensor(database, caller.accountId, params.sensorId);
       const range = { from: Date.parse(from), to: to ? Date.parse(to) : undefined };
       const versions = await findConfigHistory(database.db, id, range);
       return { versions: versions.map(version => ({ ...version, at: toIso(version.at) })) };

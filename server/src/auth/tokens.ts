@@ -2,7 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import type { Grant } from '@sensor-companion/core/api';
 import { limits, type Identity } from '@sensor-companion/core/model';
 import { MINUTE } from '@sensor-companion/core/time';
-import type { Queries } from '../database/types';
+import { runSql, type Source } from '../database/plainSql';
 import { unauthorized } from '../http/errors';
 import { digest, type Context } from './secrets';
 
@@ -34,21 +34,19 @@ export function grantTo(context: Context, holder: Holder): Grant {
   };
 }
 
-const findDevice = (db: Queries, deviceId: string) =>
-  db
-    .selectFrom('devices')
-    .innerJoin('users', 'users.id', 'devices.userId')
-    .select(['devices.id as deviceId', 'userId', 'accountId', 'role', 'email'])
-    .select(['tokenSalt', 'generation', 'generationUsedAt', 'lastActiveAt'])
-    .where('devices.id', '=', deviceId)
-    .executeTakeFirst();
+type Device = Holder & { generationUsedAt: number | null; lastActiveAt: number };
+
+const FIND_DEVICE = `
+  select devices.id as "deviceId", "userId", "accountId", role, email,
+    "tokenSalt", generation, "generationUsedAt", "lastActiveAt"
+  from devices join users on users.id = "userId" where devices.id = ?`;
 
 /** The device's row is read every time, which is what makes its removal take effect at once. */
-async function verify(context: Context, db: Queries, purpose: Purpose, token: string) {
+async function verify(context: Context, source: Source, purpose: Purpose, token: string) {
   const [, deviceId, generationText, expiresAt] =
     /^([\w-]+)\.(\d+)\.(\d+)\.[\w-]+$/.exec(token) ?? [];
-  const device =
-    deviceId && Number(expiresAt) > context.clock.now() && (await findDevice(db, deviceId));
+  const isCurrent = Number(expiresAt) > context.clock.now();
+  const [device] = isCurrent ? await runSql<Device>(source, FIND_DEVICE, [deviceId]) : [];
   if (device) {
     const generation = Number(generationText);
     const given = Buffer.from(token);
@@ -60,8 +58,8 @@ async function verify(context: Context, db: Queries, purpose: Purpose, token: st
   return undefined;
 }
 
-async function check(context: Context, db: Queries, purpose: Purpose, token: string) {
-  const verified = await verify(context, db, purpose, token);
+async function check(context: Context, source: Source, purpose: Purpose, token: string) {
+  const verified = await verify(context, source, purpose, token);
   if (!verified) {
     throw unauthorized();
   }
@@ -69,20 +67,20 @@ async function check(context: Context, db: Queries, purpose: Purpose, token: str
 }
 
 /** Whose it is. The token before the newest counts too, since a refresh may have been under way. */
-export async function holderOfRefreshToken(context: Context, db: Queries, token: string) {
-  const verified = await verify(context, db, 'refresh', token);
+export async function holderOfRefreshToken(context: Context, source: Source, token: string) {
+  const verified = await verify(context, source, 'refresh', token);
   return verified && verified.generationsBehind <= 1 ? verified.device : undefined;
 }
 
 /** Names the holder of an access token, or refuses with 401. */
 export async function identify(context: Context, accessToken: string): Promise<Identity> {
-  const { db } = context.database;
-  const { device, generationsBehind } = await check(context, db, 'access', accessToken);
+  const { database } = context;
+  const { device, generationsBehind } = await check(context, database, 'access', accessToken);
   const { accountId, userId, deviceId, role, email } = device;
   const now = context.clock.now();
   const isFirstUse = generationsBehind === 0 && device.generationUsedAt === null;
   if (isFirstUse || now - device.lastActiveAt > ACTIVITY_STEP_MS) {
-    await db
+    await database.db
       .updateTable('devices')
       .set({ lastActiveAt: now, ...(isFirstUse && { generationUsedAt: now }) })
       .where('id', '=', deviceId)
@@ -97,8 +95,8 @@ export async function identify(context: Context, accessToken: string): Promise<I
  * refresh itself would sign out a phone that lost the reply and then stayed offline.
  */
 export function rotate(context: Context, refreshToken: string): Promise<Grant> {
-  return context.database.transaction(async ({ db }) => {
-    const { device, generationsBehind } = await check(context, db, 'refresh', refreshToken);
+  return context.database.transaction(async tx => {
+    const { device, generationsBehind } = await check(context, tx, 'refresh', refreshToken);
     const now = context.clock.now();
     const inGrace = now - (device.generationUsedAt ?? now) <= limits.refreshGraceMs;
     if (generationsBehind === 1 && inGrace) {
@@ -109,7 +107,7 @@ export function rotate(context: Context, refreshToken: string): Promise<Grant> {
     }
     // A token from ahead of the row is genuine: the database was restored from a backup.
     const generation = device.generation - generationsBehind + 1;
-    await db
+    await tx.db
       .updateTable('devices')
       .set({ generation, generationUsedAt: null, lastActiveAt: now })
       .where('id', '=', device.deviceId)

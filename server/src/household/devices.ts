@@ -39,7 +39,7 @@ export async function signOutDevices(
 
 /** A phone that has signed in again since has new tokens, and stays. */
 export async function signOutByToken(context: Context, tx: Transaction, refreshToken: string) {
-  const findHolder = () => holderOfRefreshToken(context, tx.db, refreshToken);
+  const findHolder = () => holderOfRefreshToken(context, tx, refreshToken);
   const accountId = (await findHolder())?.accountId;
   if (accountId) {
     await tx.exclusive(accountId);

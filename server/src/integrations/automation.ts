@@ -77,7 +77,7 @@ export function serveAutomation(server: Server, gateway: Gateway, courier: Couri
   });
 
   handle(listChosenEvents, async ({ caller, params }) => {
-    const { id } = await getSensor(database.db, caller.accountId, params.sensorId);
+    const { id } = await getSensor(database, caller.accountId, params.sensorId);
     return { events: await findChosen(database.db, id) };
   });
 
@@ -100,7 +100,7 @@ export function serveAutomation(server: Server, gateway: Gateway, courier: Couri
   );
 
   handle(sendTestTrigger, async ({ caller: { accountId }, params }) => {
-    const sensor = await getSensor(database.db, accountId, params.sensorId);
+    const sensor = await getSensor(database, accountId, params.sensorId);
     await gateway.ask('automation', accountId, service =>
       service.fire(triggerNameOf(TEST_EVENT), dataOf(sensor, clock.now())),
     );

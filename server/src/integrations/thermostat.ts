@@ -65,7 +65,7 @@ export function serveThermostat(server: Server, gateway: Gateway, courier: Couri
   }));
 
   handle(linkThermostat, async ({ caller: { accountId }, body: { sensorId, externalId } }) => {
-    const { type } = await getSensor(database.db, accountId, sensorId);
+    const { type } = await getSensor(database, accountId, sensorId);
     if (!sensorTypeOf(type).signals.temperature) {
       throw invalid('This sensor does not measure temperature.', 'sensorId');
     }
@@ -110,7 +110,7 @@ export function serveThermostat(server: Server, gateway: Gateway, courier: Couri
     /** Catches up on whatever could not be said while the token was bad. */
     async onConnected(tx: Transaction, integration: StoredIntegration) {
       const { accountId, linkedSensorId } = integration;
-      const [sensor] = linkedSensorId ? await findSensors(tx.db, accountId, [linkedSensorId]) : [];
+      const [sensor] = linkedSensorId ? await findSensors(tx, accountId, [linkedSensorId]) : [];
       await publish(tx, integration, sensor && roomOf(sensor));
     },
 

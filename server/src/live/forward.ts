@@ -11,7 +11,7 @@ export function createForwarder({ database, log }: Server, phones: Phones) {
     const ids = [...(changed.get(accountId) ?? [])];
     changed.delete(accountId);
     try {
-      for (const sensor of await findSensors(database.db, accountId, ids)) {
+      for (const sensor of await findSensors(database, accountId, ids)) {
         tell(phones.ofAccount(accountId), { type: 'sensor', sensor: toWireSensor(sensor) });
       }
     } catch (err) {

@@ -52,7 +52,7 @@ export const readingsFeature: Feature = {
     });
 
     handle(getFirstReading, async ({ caller, query }) => {
-      const sensor = await getSensor(database.db, caller.accountId, query.sensorId);
+      const sensor = await getSensor(database, caller.accountId, query.sensorId);
       const tracks = tracksOf(database, sensor, query.kind);
       const [first] = (await readPage(tracks, ALL_TIME, { limit: 1 })).samples;
       return { at: first ? toIso(first.at) : null };

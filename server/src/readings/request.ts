@@ -6,12 +6,12 @@ import { getSensor } from '../sensors/store';
 
 /** The sensor that a history route asks about, once the range and the household are checked. */
 export function sensorInRange(
-  { db }: Source,
+  source: Source,
   caller: Caller,
   { sensorId, from, to }: TimeRange & { sensorId: string },
 ) {
   if (to <= from) {
     throw invalid('The range must end after it starts.', 'to');
   }
-  return getSensor(db, caller.accountId, sensorId);
+  return getSensor(source, caller.accountId, sensorId);
 }

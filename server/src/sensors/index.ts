@@ -10,7 +10,7 @@ export const sensorsFeature: Feature = {
     const { handle, database, hooks } = server;
 
     handle(listSensors, async ({ caller }) => ({
-      sensors: (await findSensors(database.db, caller.accountId)).map(toWireSensor),
+      sensors: (await findSensors(database, caller.accountId)).map(toWireSensor),
     }));
 
     handle(addSensor, async ({ caller, body }) =>

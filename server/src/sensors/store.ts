@@ -1,7 +1,8 @@
 import type { Selectable } from 'kysely';
 import type { JsonObject, Sensor, SensorSettings } from '@sensor-companion/core/model';
 import { toIso } from '@sensor-companion/core/time';
-import type { Queries, Tables, Transaction } from '../database/types';
+import { runSql, type Source } from '../database/plainSql';
+import type { Tables, Transaction } from '../database/types';
 import { notFound } from '../http/errors';
 
 type Row = Selectable<Tables['sensors']>;
@@ -50,9 +51,12 @@ export const toWireSensor = (sensor: StoredSensor): Sensor => ({
   ...sensor.settings,
 });
 
-// Always in key order, so that two transactions lock rows in the same order.
-const ofAccount = (db: Queries, accountId: string) =>
-  db.selectFrom('sensors').selectAll().where('accountId', '=', accountId).orderBy('key');
+/** Always in key order, so that two transactions lock rows in the same order. */
+async function selectSensors(source: Source, accountId: string, ids?: string[], lock = '') {
+  const chosen = ids ? `and id in (${ids.map(() => '?')})` : '';
+  const text = `select * from sensors where "accountId" = ? ${chosen} order by key ${lock}`;
+  return (await runSql<Row>(source, text, [accountId, ...(ids ?? [])])).map(fromRow);
+}
 
 export const NO_SUCH_SENSOR = 'This household has no such sensor.';
 
@@ -64,19 +68,15 @@ function found(sensor: StoredSensor | undefined): StoredSensor {
 }
 
 /** All of the household's sensors, or those of `ids` that it has. */
-export async function findSensors(db: Queries, accountId: string, ids?: string[]) {
-  const query = ofAccount(db, accountId);
-  return (await (ids ? query.where('id', 'in', ids) : query).execute()).map(fromRow);
-}
+export const findSensors = (source: Source, accountId: string, ids?: string[]) =>
+  selectSensors(source, accountId, ids);
 
 /** Refuses with 404 unless the household has it. */
-export const getSensor = async (db: Queries, accountId: string, id: string) =>
-  found((await findSensors(db, accountId, [id]))[0]);
+export const getSensor = async (source: Source, accountId: string, id: string) =>
+  found((await findSensors(source, accountId, [id]))[0]);
 
-export async function lockSensors(tx: Transaction, accountId: string, ids?: string[]) {
-  const query = tx.locking(ofAccount(tx.db, accountId));
-  return (await (ids ? query.where('id', 'in', ids) : query).execute()).map(fromRow);
-}
+export const lockSensors = (tx: Transaction, accountId: string, ids?: string[]) =>
+  selectSensors(tx, accountId, ids, tx.engine === 'postgres' ? 'for update' : '');
 
 /** Refuses with 404 unless the household has it. Whoever changes a sensor starts here. */
 export const lockSensor = async (tx: Transaction, accountId: string, id: string) =>
@@ -92,7 +92,9 @@ export async function saveSensor(tx: Transaction, sensor: StoredSensor) {
   sensor.revision += 1;
   const { key, ...fields } = sensor;
   const { id, accountId, ...changeable } = toRow(fields);
-  await tx.db.updateTable('sensors').set(changeable).where('key', '=', key).execute();
+  const columns = Object.keys(changeable).map(name => `"${name}" = ?`);
+  const values = Object.values(changeable);
+  await runSql(tx, `update sensors set ${columns} where key = ?`, [...values, key]);
   tx.publish(accountId, { type: 'sensorChanged', sensorId: id });
 }
 

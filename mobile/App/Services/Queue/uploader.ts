@@ -1,6 +1,6 @@
-import { uploadReadings } from '@sensor-companion/core/api';
+import { toBatchEntries, uploadReadings } from '@sensor-companion/core/api';
 import { limits, readingKinds, type SensorSample } from '@sensor-companion/core/model';
-import { MINUTE, SECOND, toIso, type Clock, type Stop } from '@sensor-companion/core/time';
+import { MINUTE, SECOND, type Clock, type Stop } from '@sensor-companion/core/time';
 import { createObservable, type Emitter } from '../../Helpers/emitter';
 import { ApiError, type Api } from '../Api';
 import type { Device } from '../Device/Device';
@@ -40,7 +40,7 @@ export function startUploader({ api, clock, queue, readings, locale }: Dependenc
 
   const toWire = (samples: SensorSample[]) => ({
     body: {
-      readings: samples.map(sample => ({ ...sample, at: toIso(sample.at) })),
+      readings: toBatchEntries(samples),
       timeZone: locale.get().timeZone,
     },
   });

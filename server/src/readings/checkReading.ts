@@ -1,4 +1,3 @@
-import { TIME_FORMAT } from '@sensor-companion/core/api';
 import {
   limits,
   readingKinds,
@@ -12,12 +11,15 @@ import { fromThousandths, toThousandths } from './track';
 
 const LONGEST_INTERVAL_SEC = (7 * DAY) / SECOND;
 
-const isObject = (value: unknown): value is JsonObject =>
+export const isObject = (value: unknown): value is JsonObject =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 const kinds = new Map<unknown, ReadingKindTraits & { kind: ReadingKind }>(
-  ReadingKind.options.map(kind => [kind, { kind, ...readingKinds[kind] }]),
+  ReadingKind.options.map(kind => [kind.toLowerCase(), { kind, ...readingKinds[kind] }]),
 );
+
+const traitsOf = (kind: unknown) =>
+  kinds.get(kind) ?? (typeof kind === 'string' ? kinds.get(kind.trim().toLowerCase()) : undefined);
 
 function fitsExtra(extra: unknown): extra is JsonObject {
   try {
@@ -29,31 +31,25 @@ function fitsExtra(extra: unknown): extra is JsonObject {
 }
 
 /**
- * An uploaded row as a sample, or the reason why it is rejected. Checked by hand, since a schema
- * costs more per row than storing it does.
+ * One reading of a row or run as a sample, or the reason why it is rejected. Checked by hand, since
+ * a schema costs more per reading than storing it does.
  */
-export function checkRow(
-  row: unknown,
+export function checkReading(
+  entry: JsonObject,
+  at: number,
+  value: unknown,
   now: number,
-  readTime: (text: string) => number,
 ): SensorSample | string {
-  if (!isObject(row)) {
-    return 'A reading is an object with sensorId, at, kind and value.';
-  }
-  const { sensorId, value } = row;
-  const intervalSec = row.intervalSec ?? undefined;
-  const extra = row.extra ?? undefined;
+  const { sensorId } = entry;
+  const intervalSec = entry.intervalSec ?? undefined;
+  const extra = entry.extra ?? undefined;
   if (typeof sensorId !== 'string' || sensorId.length > 128 || sensorId.includes('\0')) {
     return "sensorId: Give the sensor's id.";
-  }
-  const at = typeof row.at === 'string' ? readTime(row.at) : NaN;
-  if (Number.isNaN(at)) {
-    return `at: ${TIME_FORMAT}`;
   }
   if (at > now + limits.aheadOfServerMs) {
     return `at: The time is over ${limits.aheadOfServerMs / MINUTE} minutes ahead of the server.`;
   }
-  const traits = kinds.get(row.kind);
+  const traits = traitsOf(entry.kind);
   if (!traits) {
     return `kind: The kinds are ${ReadingKind.options.join(', ')}.`;
   }

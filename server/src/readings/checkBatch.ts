@@ -1,0 +1,66 @@
+import { isRun, TIME_FORMAT } from '@sensor-companion/core/api';
+import type { JsonObject, Sample, SensorSample } from '@sensor-companion/core/model';
+import { isoReader } from '@sensor-companion/core/time';
+import { checkReading, isObject } from './checkReading';
+
+/** In 1973. A smaller time was given in seconds. */
+const EARLIEST_MS = 1e11;
+
+interface Group {
+  sensorId: string;
+  samples: Sample[];
+  /** Of each sample's entry in the batch. */
+  indexes: number[];
+}
+
+/** Sorts a batch's rows and runs into each sensor's good samples, and the reasons for the rest. */
+export function checkBatch(entries: unknown[], now: number) {
+  const readTime = isoReader();
+  const rejected: { index: number; reason: string }[] = [];
+  const bySensor = new Map<string, Group>();
+  let group: Group | undefined;
+
+  function take(index: number, checked: SensorSample | string) {
+    if (typeof checked === 'string') {
+      rejected.push({ index, reason: checked });
+      return;
+    }
+    const { sensorId } = checked;
+    if (group?.sensorId !== sensorId) {
+      group = bySensor.get(sensorId) ?? { sensorId, samples: [], indexes: [] };
+      bySensor.set(sensorId, group);
+    }
+    group.samples.push(checked);
+    group.indexes.push(index);
+  }
+
+  function checkRow(row: JsonObject) {
+    const at = typeof row.at === 'string' ? readTime(row.at) : NaN;
+    return Number.isNaN(at) ? `at: ${TIME_FORMAT}` : checkReading(row, at, row.value, now);
+  }
+
+  function checkInRun(run: JsonObject & { times: unknown[] }, place: number) {
+    const { times, values, extra } = run;
+    const at = times[place];
+    if (!Array.isArray(values) || values.length !== times.length) {
+      return 'values: A run has one value for each of its times.';
+    }
+    if (extra) {
+      return 'extra: Send a reading that has one as a row.';
+    }
+    return typeof at === 'number' && at >= EARLIEST_MS
+      ? checkReading(run, Math.floor(at), values[place], now)
+      : 'times: Each is a number of milliseconds since 1970.';
+  }
+
+  entries.forEach((entry, index) => {
+    if (!isObject(entry)) {
+      take(index, 'A reading is an object with sensorId, at, kind and value.');
+    } else if (isRun(entry)) {
+      entry.times.forEach((_, place) => take(index, checkInRun(entry, place)));
+    } else {
+      take(index, checkRow(entry));
+    }
+  });
+  return { bySensor, rejected };
+}
