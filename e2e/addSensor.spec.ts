@@ -1,6 +1,6 @@
 import { listSensors } from '@sensor-companion/core/api';
 import { openHome } from './support/home';
-import { expect, expectAccessible, test } from './support/test';
+import { expect, expectAccessible, test, viewports } from './support/test';
 
 test('acceptance check 1: Add, pick, Save puts the sensor on Home with its battery level', async ({
   page,
@@ -142,6 +142,20 @@ test('P1: no row moves while others arrive, light up, or the search ends', async
   await tag.move();
   await expect(app.getByText('Search finished')).toBeVisible({ timeout: 40_000 });
   expect(await places()).toEqual(before);
+});
+
+test('on a small phone, upright or sideways, the first row is in sight', async ({
+  page,
+  server,
+}) => {
+  const { simulator, button, tap } = await openHome(page, server);
+  await simulator.add({ model: 'ruuvi' });
+  for (const viewport of [viewports.smallPhone, viewports.landscape]) {
+    await page.setViewportSize(viewport);
+    await tap('Add');
+    await expect(button(/884F/)).toBeInViewport({ ratio: 0.99 });
+    await tap('Back');
+  }
 });
 
 test('in a crowd, the sensor that was pressed can be picked without scrolling to it', async ({

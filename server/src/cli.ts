@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import manifest from '../package.json' with { type: 'json' };
 import { backup, restore } from './commands/backup';
 import { demo } from './commands/demo';
 import { serve } from './commands/serve';
@@ -10,6 +11,7 @@ const USAGE = `Usage: smart-sensor-companion [command]
   serve           Run the server
   backup [FILE]   Copy the database and its key to one file, also while the server runs
   restore FILE    Put a backup into an empty DATA_DIR
+  --version       Print the version
 
 Settings come from the environment: PORT, HOST, PUBLIC_URL, DATA_DIR, DATABASE_URL, SMTP_URL,
 MAIL_FROM, SECRET_KEY, TLS_CERT, TLS_KEY, TRUST_PROXY, LOG_LEVEL, HOME_ASSISTANT_URL,
@@ -17,6 +19,7 @@ APPLE_APP_IDS, ANDROID_PACKAGE and ANDROID_FINGERPRINTS.`;
 
 const commands = new Map<string, { run(file?: string): unknown; takesFile?: true }>([
   ['demo', { run: demo }],
+  ['--version', { run: () => console.log(manifest.version) }],
   ['serve', { run: serve }],
   ['backup', { run: backup, takesFile: true }],
   ['restore', { run: restore, takesFile: true }],

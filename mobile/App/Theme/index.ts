@@ -1,6 +1,6 @@
-export * from './largeText';
 export * from './measures';
 export * from './palettes';
+export * from './room';
 export { useTextScale } from './textScale';
 export * from './themed';
 export * from './typeScale';

@@ -6,7 +6,7 @@ import { AppText } from '../../Components/AppText';
 import { Notice } from '../../Components/Notice';
 import { useObservable } from '../../Helpers/useObservable';
 import type { Candidate } from '../../Services/Pairing/candidates';
-import { useIsTextLarge } from '../../Theme';
+import { useIsSideways, useIsTextLarge } from '../../Theme';
 import { CandidateRow } from './CandidateRow';
 import { HelpStep } from './HelpStep';
 import { ObstacleStep } from './ObstacleStep';
@@ -31,6 +31,7 @@ export function FindStep({ flow, state, onHelp }: Props) {
     [flow],
   );
   const isLarge = useIsTextLarge();
+  const isCompact = useIsSideways() || isLarge;
   const [touched, setTouched] = useState<Candidate>();
   const lit = rows.length > ROWS_IN_SIGHT && rows.find(row => row.lit && row.addedAs === null);
   if (lit && lit.key !== touched?.key) {
@@ -77,7 +78,7 @@ export function FindStep({ flow, state, onHelp }: Props) {
       {hasEnded && <ActionButton look="link" {...retry} />}
     </View>
   );
-  const outro = isLarge ? (
+  const outro = isCompact ? (
     <AppText variant="small" tone="muted" centered style={styles.outro}>
       {t('pairing.find.instruction')}
     </AppText>
@@ -87,7 +88,7 @@ export function FindStep({ flow, state, onHelp }: Props) {
       <FlatList
         data={rows}
         renderItem={renderRow}
-        ListHeaderComponent={<SearchHeader flow={flow} found={found} />}
+        ListHeaderComponent={<SearchHeader flow={flow} found={found} isCompact={isCompact} />}
         ListFooterComponent={outro}
         ItemSeparatorComponent={Hairline}
         contentContainerStyle={styles.list}

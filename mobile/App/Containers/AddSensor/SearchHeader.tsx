@@ -7,7 +7,6 @@ import { Radar } from '../../Components/Pairing/Radar';
 import { useObservable } from '../../Helpers/useObservable';
 import type { PairingFlow } from '../../Services/Pairing/flow';
 import { useNow } from '../../Stores/useNow';
-import { useIsTextLarge } from '../../Theme';
 import { useStyles } from './styles';
 
 function Countdown({ flow }: { flow: PairingFlow }) {
@@ -20,25 +19,25 @@ interface Props {
   flow: PairingFlow;
   /** How many new sensors the search found, once it has ended. */
   found: number | null;
+  /** Leaves the room to the rows. */
+  isCompact: boolean;
 }
 
 /** It never shrinks, so the rows stay under the finger when its words change. */
-export const SearchHeader = memo(({ flow, found }: Props) => {
+export const SearchHeader = memo(({ flow, found, isCompact }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [minHeight, setMinHeight] = useState(0);
-  // With large text the rows need the room.
-  const isLarge = useIsTextLarge();
   return (
     <View
       style={[styles.intro, { minHeight }]}
       onLayout={({ nativeEvent }) => setMinHeight(nativeEvent.layout.height)}
     >
-      {!isLarge && <Radar icon="bluetooth" active={found === null} />}
+      {!isCompact && <Radar icon="bluetooth" active={found === null} />}
       <AppText role="heading" aria-level={2} aria-live="polite" variant="heading" centered>
         {found === null ? t('pairing.find.searching') : t('pairing.find.found', { count: found })}
       </AppText>
-      {!isLarge && (
+      {!isCompact && (
         <AppText variant="small" tone="muted" centered>
           {t('pairing.find.instruction')}
         </AppText>

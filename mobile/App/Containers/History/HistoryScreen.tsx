@@ -1,12 +1,12 @@
 import type { Sensor } from '@sensor-companion/core/model';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../Components/ActionButton';
 import { Fold } from '../../Components/Fold';
 import { Page } from '../../Components/Page';
 import { useSensor } from '../../Stores/Sensors';
-import { space } from '../../Theme';
+import { space, useIsSideways } from '../../Theme';
 import { BatteryChart } from '../Charts/BatteryChart';
 import { useExportFlow } from '../Export/useExportFlow';
 import type { ScreenProps } from '../Root/routes';
@@ -16,9 +16,6 @@ import { EventList } from './EventList';
 import { RangePicker } from './RangePicker';
 import { useHistoryRange } from './useHistoryRange';
 
-/** A window this low is a phone held sideways, where a pinned button would hide the chart. */
-const SIDEWAYS_HEIGHT = 500;
-
 function SensorHistory({ sensor, onBack }: { sensor: Sensor; onBack(): void }) {
   const { t } = useTranslation();
   const history = useHistoryRange(sensor);
@@ -27,7 +24,8 @@ function SensorHistory({ sensor, onBack }: { sensor: Sensor; onBack(): void }) {
   const { view, period, covered } = history;
   const { HistoryChart } = panelOf(sensor.type);
 
-  const isSideways = useWindowDimensions().height < SIDEWAYS_HEIGHT;
+  // Sideways, a pinned button would hide the chart.
+  const isSideways = useIsSideways();
   const exportButton = (
     <ActionButton label={t('history.export.action')} onPress={() => exporting.start(covered)} />
   );

@@ -21,5 +21,12 @@ export const useStyles = themedStyles(palette => ({
   cardBodyStacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs },
   vitals: { alignItems: 'flex-end', gap: space.s },
   vitalsStacked: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.m },
-  floating: { position: 'absolute', right: space.m, bottom: space.m },
+  // A disabled button is see-through, and a card's words must not show in it.
+  floating: {
+    position: 'absolute',
+    right: space.m,
+    bottom: space.m,
+    borderRadius: corner.round,
+    backgroundColor: palette.page,
+  },
 }));
