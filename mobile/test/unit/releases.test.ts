@@ -44,8 +44,7 @@ describe.each(releases)('the phone storage of release %s, opened offline', versi
   it('has every queued reading, and the count of those that were lost', async () => {
     const { release, household } = await open();
     const { samples } = await household.queue.oldest(Infinity);
-    const rows = samples.map(sample => ({ ...sample, at: toIso(sample.at) }));
-    expect(new Set(rows)).toEqual(new Set(release.queued));
+    expect(samples.map(sample => ({ ...sample, at: toIso(sample.at) }))).toEqual(release.queued);
     expect(household.queue.losses.get()).toMatchObject({ damaged: 250 });
   });
 

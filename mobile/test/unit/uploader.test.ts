@@ -14,13 +14,13 @@ import { startApp, startSignedInApp } from '../support/testApp';
 const eventually = check => vi.waitFor(check, { timeout: 30_000 });
 const always = { from: 0, to: Date.parse('2100-01-01') };
 
-/** `uploads.before` may hold up or refuse a batch, and `uploads.seen` lists the times in each. */
+/** `uploads.before` may hold up or refuse a batch, and `uploads.seen` lists the entries of each. */
 async function setUp(sensorFields = {}) {
   const uploads = { seen: [], before: async _readings => {} };
   const watch = async ({ url, body }) => {
     if (url === uploadReadings.path) {
       const times = body.readings.flatMap(entry => entry.times ?? Date.parse(entry.at));
-      uploads.seen.push(times.sort((a, b) => a - b));
+      uploads.seen.push(body.readings);
       await uploads.before(times);
     }
   };
@@ -77,9 +77,13 @@ test('three days offline, six sensors at 10 s, a restart: all 155,520 arrive in 
   for (const sensor of sensors) {
     expect((await owner.call(planExport, sensor.queryFor(range))).rows).toBe(155_520 / 6);
   }
-  const sent = uploads.seen.flat();
+  const isInOrder = times => times.every((at, index) => index === 0 || at >= times[index - 1]);
+  const timesOf = runs => runs.flatMap(({ times }) => times);
+  expect(uploads.seen.flat().every(({ times }) => isInOrder(times))).toBe(true);
+  // The runs of one batch cover the same stretch of time, side by side.
+  const sent = uploads.seen.flatMap(runs => timesOf(runs).sort((a, b) => a - b));
   expect(sent).toHaveLength(155_520);
-  expect(sent.every((at, index) => index === 0 || at >= sent[index - 1])).toBe(true);
+  expect(isInOrder(sent)).toBe(true);
   expect(progress.pop()).toBeNull();
   expect(progress.length).toBeGreaterThan(20);
   expect(progress).toEqual([...progress].sort((a, b) => a - b));
